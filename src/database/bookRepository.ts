@@ -1,0 +1,109 @@
+import {
+  createBookIdentity,
+  findDuplicateBook,
+  type DuplicateCandidate,
+} from '@/domain/duplicates';
+import type { BookStatus, BookSummary } from '@/domain/records';
+import type { SqlReader, SqlValue } from '@/services/SqlDatabase';
+
+import { createLabelCondition, type SqlCondition } from './labelRepository';
+import { JSON_LIST, type PageRange } from './sql';
+
+export const BOOK_SORTS = ['dateAdded', 'title', 'author'] as const;
+export type BookSort = (typeof BOOK_SORTS)[number];
+
+/** A book must have the status and every listed tag and theme. */
+export interface BookFilter {
+  status: BookStatus | null;
+  tags: string[];
+  themes: string[];
+}
+
+export type StatusCounts = Record<BookStatus, number>;
+
+const ORDER_CLAUSES: Record<BookSort, string> = {
+  dateAdded: 'createdAt DESC, rowId DESC',
+  title: 'titleSortKey, rowId',
+  author: 'authorSortKey, titleSortKey, rowId',
+};
+
+/** For repositories: `clauses` is the SQL that follows "FROM books". */
+export async function selectBookSummaries(
+  reader: SqlReader,
+  clauses: string,
+  parameters: SqlValue[] = [],
+): Promise<BookSummary[]> {
+  const rows = await reader.query<Omit<BookSummary, 'authors'> & { authors: string }>(
+    `SELECT books.id, title, authors, isbn13, status, rating, coverPath FROM books ${clauses}`,
+    parameters,
+  );
+  return rows.map((row) => ({ ...row, authors: JSON.parse(row.authors) }));
+}
+
+export function createBookFilterCondition(filter: BookFilter): SqlCondition {
+  const conditions: SqlCondition[] = [
+    { sql: 'deleted = 0', parameters: [] },
+    ...(filter.status ? [{ sql: 'status = ?', parameters: [filter.status] }] : []),
+    ...filter.tags.map((tag) => createLabelCondition('book', 'tag', tag)),
+    ...filter.themes.map((theme) => createLabelCondition('book', 'theme', theme)),
+  ];
+  return {
+    sql: conditions.map(({ sql }) => sql).join(' AND '),
+    parameters: conditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
+export function listBooks(
+  reader: SqlReader,
+  filter: BookFilter,
+  sort: BookSort,
+  page: PageRange,
+): Promise<BookSummary[]> {
+  const { sql, parameters } = createBookFilterCondition(filter);
+  return selectBookSummaries(
+    reader,
+    `WHERE ${sql} ORDER BY ${ORDER_CLAUSES[sort]} LIMIT ? OFFSET ?`,
+    [...parameters, page.limit, page.offset],
+  );
+}
+
+/** Deleted books are left out. */
+export async function getBookSummariesById(
+  reader: SqlReader,
+  bookIds: readonly string[],
+): Promise<Map<string, BookSummary>> {
+  const books = await selectBookSummaries(reader, `WHERE id IN ${JSON_LIST} AND NOT deleted`, [
+    JSON.stringify(bookIds),
+  ]);
+  return new Map(books.map((book) => [book.id, book]));
+}
+
+export async function getBookSummary(
+  reader: SqlReader,
+  bookId: string,
+): Promise<BookSummary | null> {
+  return (await getBookSummariesById(reader, [bookId])).get(bookId) ?? null;
+}
+
+export async function countBooksByStatus(reader: SqlReader): Promise<StatusCounts> {
+  const counts: StatusCounts = { want: 0, reading: 0, read: 0, abandoned: 0, pendingLookup: 0 };
+  const rows = await reader.query<{ status: BookStatus; bookCount: number }>(
+    'SELECT status, bookCount FROM statusCounts',
+  );
+  for (const { status, bookCount } of rows) counts[status] = bookCount;
+  return counts;
+}
+
+/** `ignoredBookId` is the book being edited, which is no duplicate of itself. */
+export async function findDuplicateInLibrary(
+  reader: SqlReader,
+  candidate: DuplicateCandidate,
+  ignoredBookId: string | null = null,
+): Promise<BookSummary | null> {
+  const books = await selectBookSummaries(
+    reader,
+    'WHERE (isbn13 = ? OR titleKey = ?) AND NOT deleted AND id IS NOT ?',
+    [candidate.isbn13, createBookIdentity(candidate).titleKey, ignoredBookId],
+  );
+  return findDuplicateBook(candidate, books);
+}

@@ -1,0 +1,45 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+
+import type { Book, BookStatus } from './records';
+
+export const STATUS_NAMES: Record<BookStatus, string> = {
+  want: 'Want to read',
+  reading: 'Reading',
+  read: 'Read',
+  abandoned: 'Abandoned',
+  pendingLookup: 'Pending lookup',
+};
+
+const numberFormat = new Intl.NumberFormat('en-GB');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatDate(timestamp: number): string {
+  return format(timestamp, isThisYear(timestamp) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatYear(year: number): string {
+  return year < 0 ? `${-year} BC` : String(year);
+}
+
+/** A scanned book whose title is not known yet is shown by its ISBN. */
+export function formatBookTitle({ title, isbn13 }: Pick<Book, 'title' | 'isbn13'>): string {
+  if (title !== '') return title;
+  return isbn13 === null ? 'Untitled' : `ISBN ${isbn13}`;
+}
+
+export function formatAuthors(authors: readonly string[]): string {
+  return authors.join(', ');
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

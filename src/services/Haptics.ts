@@ -1,0 +1,5 @@
+export interface Haptics {
+  signalSelection(): void;
+  signalSuccess(): void;
+  signalError(): void;
+}

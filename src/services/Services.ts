@@ -1,0 +1,28 @@
+import type { CrashReporter } from './CrashReporter';
+import type { DocumentPicker } from './DocumentPicker';
+import type { FileSystem } from './FileSystem';
+import type { Haptics } from './Haptics';
+import type { ImagePicker, ImageResizer } from './ImageServices';
+import type { KeyValueStore } from './KeyValueStore';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { ShareSheet } from './ShareSheet';
+import type { SqlDatabase } from './SqlDatabase';
+
+/** Everything that needs the device or the network. Each entry point passes its own to App. */
+export interface Services {
+  /** Identifies this installation in record versions. It stays out of device backups. */
+  installId: string;
+  createUuid: () => string;
+  openSqlDatabase: () => Promise<SqlDatabase>;
+  openWebPage: (url: string) => Promise<void>;
+  copyText: (text: string) => Promise<void>;
+  keyValueStore: KeyValueStore;
+  fileSystem: FileSystem;
+  imagePicker: ImagePicker;
+  imageResizer: ImageResizer;
+  documentPicker: DocumentPicker;
+  shareSheet: ShareSheet;
+  networkMonitor: NetworkMonitor;
+  haptics: Haptics;
+  crashReporter: CrashReporter;
+}
