@@ -1,0 +1,20 @@
+import { setTimeout } from 'node:timers';
+
+export const RATE_LIMIT_WINDOW_SECONDS = 60;
+
+/**
+ * Returns a function that counts a request and reports whether `clientAddress` is within
+ * `maxRequestCount` for the current fixed window. Every address is discarded when the window ends.
+ */
+export function createRateLimiter(maxRequestCount: number): (clientAddress: string) => boolean {
+  const requestCounts = new Map<string, number>();
+
+  return (clientAddress) => {
+    if (requestCounts.size === 0) {
+      setTimeout(() => requestCounts.clear(), RATE_LIMIT_WINDOW_SECONDS * 1000).unref();
+    }
+    const requestCount = (requestCounts.get(clientAddress) ?? 0) + 1;
+    requestCounts.set(clientAddress, requestCount);
+    return requestCount <= maxRequestCount;
+  };
+}

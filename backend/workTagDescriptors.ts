@@ -1,0 +1,56 @@
+import { DESCRIPTOR_KEYS, type DescriptorKey } from '@/domain/recommendations/descriptors';
+
+/** The tags of works.jsonl that differ from their descriptor's key. */
+const RENAMED_TAGS: Partial<Record<DescriptorKey, string[]>> = {
+  ageing: ['aging'],
+  america: ['american-history', 'american-south'],
+  astronomy: ['space'],
+  britain: ['scotland'],
+  'central-europe': ['germany'],
+  childrens: ['children', 'middle-grade', 'picture-books'],
+  'city-life': ['new-york'],
+  classics: ['modern-classics'],
+  comforting: ['light-reading'],
+  'contemporary-fiction': ['womens-fiction'],
+  'cosy-mystery': ['cozy-mystery'],
+  crime: ['noir', 'serial-killers'],
+  'east-asia': ['china'],
+  fantasy: ['dark-fantasy', 'dragons', 'faeries'],
+  food: ['cookbooks'],
+  'graphic-novels': ['manga', 'superheroes'],
+  history: ['military-history'],
+  humour: ['humor'],
+  illness: ['disability'],
+  justice: ['law', 'legal-thriller', 'social-justice'],
+  magic: ['witches'],
+  marriage: ['infidelity'],
+  migration: ['immigration'],
+  money: ['finance'],
+  mortality: ['death'],
+  mystery: ['detective'],
+  mythology: ['arthurian'],
+  'nineteenth-century': ['regency', 'victorian'],
+  parenthood: ['parenting', 'motherhood', 'fatherhood'],
+  'psychological-fiction': ['psychological', 'psychological-thriller'],
+  race: ['african-american'],
+  reflective: ['thought-provoking'],
+  religion: ['christianity', 'christian-fiction', 'islam', 'judaism', 'atheism'],
+  romance: ['contemporary-romance', 'historical-romance', 'romantic-comedy'],
+  'rural-life': ['small-town'],
+  'science-fiction': ['hard-science-fiction', 'aliens'],
+  sea: ['pirates'],
+  secrets: ['betrayal', 'conspiracy'],
+  'social-class': ['class'],
+  solitude: ['loneliness'],
+  spirituality: ['buddhism', 'mindfulness'],
+  sport: ['sports'],
+  supernatural: ['paranormal', 'vampires', 'werewolves', 'ghosts'],
+  uplifting: ['inspiring'],
+};
+
+/** Maps a tag of works.jsonl to its descriptor. Tags without one are absent. */
+export const WORK_TAG_DESCRIPTORS: ReadonlyMap<string, DescriptorKey> = new Map(
+  DESCRIPTOR_KEYS.flatMap((key) =>
+    [key, ...(RENAMED_TAGS[key] ?? [])].map((tag) => [tag, key] as const),
+  ),
+);
