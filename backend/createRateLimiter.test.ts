@@ -1,7 +1,9 @@
 import { createRateLimiter, RATE_LIMIT_WINDOW_SECONDS } from './createRateLimiter';
 
 // Fake timers replace only the global functions.
-jest.mock('node:timers', () => globalThis);
+jest.mock('node:timers/promises', () => ({
+  setTimeout: (delayMs: number) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+}));
 jest.useFakeTimers();
 
 describe('createRateLimiter', () => {
@@ -11,11 +13,11 @@ describe('createRateLimiter', () => {
     expect(['a', 'a', 'a'].map(admitRequest)).toEqual([true, true, false]);
   });
 
-  it('admits the client again in the next window', () => {
+  it('admits the client again in the next window', async () => {
     const admitRequest = createRateLimiter(1);
     admitRequest('a');
 
-    jest.advanceTimersByTime(RATE_LIMIT_WINDOW_SECONDS * 1000);
+    await jest.advanceTimersByTimeAsync(RATE_LIMIT_WINDOW_SECONDS * 1000);
 
     expect(admitRequest('a')).toBe(true);
   });

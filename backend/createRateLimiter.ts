@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout } from 'node:timers/promises';
 
 export const RATE_LIMIT_WINDOW_SECONDS = 60;
 
@@ -9,10 +9,13 @@ export const RATE_LIMIT_WINDOW_SECONDS = 60;
 export function createRateLimiter(maxRequestCount: number): (clientAddress: string) => boolean {
   const requestCounts = new Map<string, number>();
 
+  async function clearAfterWindow(): Promise<void> {
+    await setTimeout(RATE_LIMIT_WINDOW_SECONDS * 1000, undefined, { ref: false });
+    requestCounts.clear();
+  }
+
   return (clientAddress) => {
-    if (requestCounts.size === 0) {
-      setTimeout(() => requestCounts.clear(), RATE_LIMIT_WINDOW_SECONDS * 1000).unref();
-    }
+    if (requestCounts.size === 0) void clearAfterWindow();
     const requestCount = (requestCounts.get(clientAddress) ?? 0) + 1;
     requestCounts.set(clientAddress, requestCount);
     return requestCount <= maxRequestCount;

@@ -17,7 +17,7 @@ import { mapLabel } from './mapLabel';
 
 export const MIN_LABELLED_BOOK_COUNT = 3;
 
-const TOP_LABEL_COUNT = 5;
+const TOP_LABEL_COUNT = 4;
 
 /** Only the most used labels are mapped, which bounds the work for a library with thousands. */
 const MAX_LABEL_COUNT = 200;
@@ -93,4 +93,9 @@ export async function buildPortrait(
       .map(({ name, bookRowIds }) => ({ name, bookCount: bookRowIds.length })),
     descriptors: weighDescriptors(mappedLabels),
   };
+}
+
+/** True when `portrait` has enough books and descriptors for a recommendation request. */
+export function isPortraitReady({ labelledBookCount, descriptors }: Portrait): boolean {
+  return labelledBookCount >= MIN_LABELLED_BOOK_COUNT && descriptors.length > 0;
 }

@@ -1,10 +1,13 @@
 export const MOOD_AND_SETTING_ALIASES = {
-  dark: 'disturbing, grim, gritty, unsettling, harrowing, despair',
-  moving: 'emotional, sad, heartbreaking, tearjerker, poignant, bittersweet, melancholy',
+  dark: 'disturbing, grim, gritty, unsettling, harrowing, despair, bleak, depressing',
+  moving:
+    'emotional, sad, heartbreaking, tearjerker, poignant, bittersweet, melancholy, made me cry, tears',
   uplifting: 'inspiring, inspirational, hope, hopeful, heartwarming, feel good, kindness',
-  reflective: 'thought provoking, contemplative, introspective, meditative, profound, quiet',
-  quirky: 'whimsical, offbeat, strange, eccentric, bizarre',
-  comforting: 'cosy, cozy, comfort, gentle, lighthearted, light reading, beach reads',
+  reflective:
+    'thought provoking, contemplative, introspective, meditative, profound, quiet, makes you think, made me think',
+  quirky: 'whimsical, offbeat, strange, eccentric, bizarre, weird',
+  comforting:
+    'cosy, cozy, comfort, gentle, lighthearted, light reading, beach reads, cute, fluff, escapism',
   atmospheric: 'lyrical, haunting, moody, dreamlike, evocative',
 
   'ancient-world': 'antiquity, ancient history, ancient greece, roman empire, ancient egypt',
@@ -17,8 +20,10 @@ export const MOOD_AND_SETTING_ALIASES = {
   'cold-war': 'iron curtain, communism, berlin wall, nuclear weapons',
 
   africa: 'african, african literature, south africa, nigeria, kenya',
-  america: 'american, usa, united states, american literature, american history, americana',
-  britain: 'british, england, uk, british literature, english literature, scotland, london',
+  america:
+    'american, usa, united states, american literature, american history, americana, southern, american south, california, new england, us history, north america',
+  britain:
+    'british, england, uk, british literature, english literature, scotland, london, scottish, wales, brit lit',
   'central-europe': 'germany, german, german literature, austria, poland, czech, eastern europe',
   'east-asia': 'asia, asian, china, chinese, chinese literature, korea, vietnam',
   france: 'french, french literature, paris',

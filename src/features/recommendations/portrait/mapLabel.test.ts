@@ -1,0 +1,48 @@
+import { nodeEmbeddingModel } from '@test/fakes/nodeEmbeddingModel';
+
+import { DESCRIPTOR_ALIASES } from './descriptorAliases';
+import { mapLabel } from './mapLabel';
+
+describe('mapLabel without a model', () => {
+  it.each([
+    ['Sci-Fi', 'science-fiction'],
+    ['coming of age', 'coming-of-age'],
+    ['Children’s', 'childrens'],
+    ['cosy mysteries', 'cosy-mystery'],
+    ['books about dogs', 'animals'],
+    ['fantasy-to-read', 'fantasy'],
+    ['historical romance', 'romance'],
+    ['19th century', 'nineteenth-century'],
+  ])('maps %s to %s', async (label, expectedKey) => {
+    expect(await mapLabel(null, label)).toBe(expectedKey);
+  });
+
+  it('maps every alias to its own descriptor', async () => {
+    const mappedAliases = await Promise.all(
+      DESCRIPTOR_ALIASES.map(async ({ text }) => ({ text, key: await mapLabel(null, text) })),
+    );
+
+    expect(mappedAliases).toEqual(DESCRIPTOR_ALIASES);
+  });
+
+  it('returns null for a label that is not an alias', async () => {
+    expect(await mapLabel(null, 'polar expeditions')).toBeNull();
+  });
+});
+
+describe('mapLabel with the model', () => {
+  it('maps a label that is not an alias to the nearest descriptor', async () => {
+    expect(await mapLabel(nodeEmbeddingModel, 'polar expeditions')).toBe('exploration');
+  });
+
+  it('returns null when no alias reaches MIN_DESCRIPTOR_SIMILARITY', async () => {
+    expect(await mapLabel(nodeEmbeddingModel, 'umbrella')).toBeNull();
+  });
+
+  it.each(['to-read', 'read', 'kindle', 'owned', '2023', 'gift from my sister', '★★★'])(
+    'returns null for the housekeeping label %s',
+    async (label) => {
+      expect(await mapLabel(nodeEmbeddingModel, label)).toBeNull();
+    },
+  );
+});
