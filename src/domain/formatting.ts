@@ -43,3 +43,13 @@ export function formatAuthors(authors: readonly string[]): string {
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Adds quotation marks, unless `text` already opens with one. */
+export function formatQuoteText(text: string): string {
+  return /^["“„«「]/.test(text) ? text : `“${text}”`;
+}
+
+/** Joins `items` as in a sentence: "a, b and c". */
+export function formatList(items: readonly string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}

@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BookSummary } from '@/domain/records';
+import { useServices } from '@/services/useServices';
+import { createThemedStyles } from '@/themes/theme';
+import { RADII } from '@/themes/tokens';
+
+import { COVER_ASPECT_RATIO } from './coverDesign';
+import { GeneratedCover } from './GeneratedCover';
+
+export type CoverSubject = Pick<BookSummary, 'title' | 'authors'> &
+  Partial<Pick<BookSummary, 'coverPath'>>;
+
+export function useCoverUri({ coverPath }: CoverSubject): string | null {
+  const { fileSystem } = useServices();
+  return coverPath ? fileSystem.getUri(coverPath) : null;
+}
+
+interface BookCoverProps {
+  book: CoverSubject;
+  width: number;
+  /** An image that is not in app storage yet; it replaces book.coverPath. */
+  previewUri?: string | null;
+}
+
+/** Shows the generated cover when the book has no image or its image fails to load. */
+export function BookCover({ book, width, previewUri }: BookCoverProps): ReactElement {
+  const styles = useStyles();
+  const storedUri = useCoverUri(book);
+  const uri = previewUri ?? storedUri;
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  return (
+    <View aria-hidden style={[styles.cover, { width, height: width / COVER_ASPECT_RATIO }]}>
+      {uri !== null && uri !== failedUri ? (
+        <Image
+          testID="cover-image"
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          contentFit="cover"
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <GeneratedCover title={book.title} authors={book.authors} width={width} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cover: {
+    overflow: 'hidden',
+    borderRadius: RADII.cover,
+    backgroundColor: colors.outlineVariant,
+    boxShadow: `0 3px 8px ${colors.shadow}`,
+  },
+}));
