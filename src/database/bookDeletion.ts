@@ -52,6 +52,7 @@ export async function restoreBooks(
 ): Promise<void> {
   const books = await getRecords(transaction, 'book', bookIds);
   const restorableBooks = books.filter((book) => book.deleted && !book.purged);
+  if (restorableBooks.length === 0) return;
   await saveRecords(transaction, restorableBooks.map(markRestored), 'reader');
 
   const dependents = await listDependentRecords(transaction, bookIds);

@@ -1,10 +1,12 @@
 import type { CrashReporter } from './CrashReporter';
 import type { DocumentPicker } from './DocumentPicker';
+import type { EmbeddingModel } from './EmbeddingModel';
 import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { ImagePicker, ImageResizer } from './ImageServices';
 import type { KeyValueStore } from './KeyValueStore';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { RecommendationClient } from './RecommendationClient';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlDatabase } from './SqlDatabase';
 
@@ -24,5 +26,8 @@ export interface Services {
   shareSheet: ShareSheet;
   networkMonitor: NetworkMonitor;
   haptics: Haptics;
+  embeddingModel: EmbeddingModel;
+  /** Null when no server address is configured. */
+  recommendationClient: RecommendationClient | null;
   crashReporter: CrashReporter;
 }

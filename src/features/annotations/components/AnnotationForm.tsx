@@ -1,0 +1,98 @@
+import FavouriteIcon from '@hugeicons/core-free-icons/FavouriteIcon';
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import type { ReactElement } from 'react';
+
+import { BookRow } from '@/components/books/BookRow';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { LabelsField } from '@/components/fields/LabelsField';
+import { TextField } from '@/components/fields/TextField';
+import { ListCard } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+import { Screen } from '@/components/layout/Screen';
+import { Stack } from '@/components/layout/Stack';
+import type { Annotation, BookSummary } from '@/domain/records';
+
+import type { EditorTarget } from '../annotationDraft';
+import { useAnnotationEditor } from '../hooks/useAnnotationEditor';
+
+const TEXT_FIELDS = {
+  note: { label: 'Note (required)', placeholder: 'What do you want to remember?', variant: 'body' },
+  quote: { label: 'Quote (required)', placeholder: 'Type or paste the passage', variant: 'quote' },
+} as const;
+
+interface AnnotationFormProps {
+  target: EditorTarget;
+  book: BookSummary;
+  annotation: Annotation | null;
+}
+
+export function AnnotationForm({ target, book, annotation }: AnnotationFormProps): ReactElement {
+  const { input, errors, isDraftRestored, changeInput, discardDraft, saveDraft } =
+    useAnnotationEditor(target, annotation);
+  const isQuote = target.type === 'quote';
+  const favoriteButton = (
+    <IconButton
+      icon={FavouriteIcon}
+      label={input.favorite ? 'Remove from favourites' : 'Add to favourites'}
+      color={input.favorite ? 'accent' : 'onSurface'}
+      isIconFilled={input.favorite}
+      onPress={() => changeInput({ favorite: !input.favorite })}
+    />
+  );
+
+  return (
+    <Screen
+      kind="form"
+      title={`${annotation ? 'Edit' : 'New'} ${target.type}`}
+      actions={isQuote && favoriteButton}
+      footer={<Button label="Save" isBusy={saveDraft.isRunning} onPress={saveDraft.run} />}
+    >
+      <Stack>
+        <BookRow book={book} numberOfLines={1} />
+        {isDraftRestored && (
+          <ListCard>
+            <ListRow
+              icon={PencilEdit02Icon}
+              title="Draft restored"
+              trailing={
+                <Button
+                  variant="text"
+                  label="Discard"
+                  accessibilityLabel="Discard draft"
+                  onPress={discardDraft}
+                />
+              }
+            />
+          </ListCard>
+        )}
+        <TextField
+          {...TEXT_FIELDS[target.type]}
+          minHeight={180}
+          autoFocus={input.text === ''}
+          value={input.text}
+          error={errors.text}
+          onChangeText={(text) => changeInput({ text })}
+        />
+        <TextField
+          label="Page or location"
+          placeholder="For example 42, or Chapter 3"
+          value={input.location}
+          error={errors.location}
+          onChangeText={(location) => changeInput({ location })}
+        />
+        {isQuote && (
+          <TextField
+            label="Comment"
+            placeholder="Why this passage matters to you"
+            minHeight={80}
+            value={input.comment}
+            error={errors.comment}
+            onChangeText={(comment) => changeInput({ comment })}
+          />
+        )}
+        <LabelsField kind="tag" value={input.tags} onChange={(tags) => changeInput({ tags })} />
+      </Stack>
+    </Screen>
+  );
+}

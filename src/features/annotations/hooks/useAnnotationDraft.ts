@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { definePersistedStore, usePersistedStore } from '@/stores/persistedStore';
+
+import { annotationDraftSchema, type AnnotationDraft, type EditorTarget } from '../annotationDraft';
+
+const draftStore = definePersistedStore(
+  'annotationDrafts',
+  z.object({ drafts: z.record(z.string(), annotationDraftSchema) }),
+  { drafts: {} },
+);
+
+interface StoredDraft {
+  draft: AnnotationDraft | null;
+  /** Null removes the draft. */
+  storeDraft: (draft: AnnotationDraft | null) => void;
+}
+
+/** The unsaved input for `target`. It is stored on each change, so it outlives the process. */
+export function useAnnotationDraft({ type, bookId, annotationId }: EditorTarget): StoredDraft {
+  const [{ drafts }, updateStore] = usePersistedStore(draftStore);
+  const draftKey = annotationId ?? `${type}:${bookId}`;
+
+  return {
+    draft: drafts[draftKey] ?? null,
+    storeDraft: (draft) =>
+      updateStore((state) => {
+        const nextDrafts = { ...state.drafts };
+        if (draft) nextDrafts[draftKey] = draft;
+        else delete nextDrafts[draftKey];
+        return { drafts: nextDrafts };
+      }),
+  };
+}

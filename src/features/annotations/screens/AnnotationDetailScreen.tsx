@@ -1,0 +1,68 @@
+import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import Tag01Icon from '@hugeicons/core-free-icons/Tag01Icon';
+import type { ReactElement } from 'react';
+
+import { AnnotationCard } from '@/components/annotations/AnnotationCard';
+import { BookRow } from '@/components/books/BookRow';
+import { Chip, ChipGroup } from '@/components/controls/Chip';
+import { IconButton } from '@/components/controls/IconButton';
+import { ListCard } from '@/components/layout/Card';
+import { RecordFallbackScreen } from '@/components/layout/RecordFallbackScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Stack } from '@/components/layout/Stack';
+import { useUndoableDelete } from '@/hooks/useUndoableDelete';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { useAnnotation } from '../hooks/useAnnotation';
+
+const TITLES = { note: 'Note', quote: 'Quote' };
+
+export function AnnotationDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'AnnotationDetail'>): ReactElement {
+  const { type, annotationId } = route.params;
+  const query = useAnnotation(type, annotationId);
+  const deleteAnnotation = useUndoableDelete(type, `${TITLES[type]} deleted`, navigation.goBack);
+  if (!query.data) return <RecordFallbackScreen query={query} recordName={type} />;
+
+  const { annotation, book } = query.data;
+  const actions = (
+    <>
+      <IconButton
+        icon={PencilEdit02Icon}
+        label={`Edit ${type}`}
+        onPress={() =>
+          navigation.navigate('AnnotationEditor', { type, annotationId, bookId: book.id })
+        }
+      />
+      <IconButton
+        icon={Delete02Icon}
+        label={`Delete ${type}`}
+        onPress={() => deleteAnnotation.run(annotationId)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={TITLES[type]} actions={actions}>
+      <Stack gap="md">
+        <AnnotationCard annotation={annotation} />
+        {annotation.tags.length > 0 && (
+          <ChipGroup>
+            {annotation.tags.map((tag) => (
+              <Chip key={tag} label={tag} icon={Tag01Icon} />
+            ))}
+          </ChipGroup>
+        )}
+      </Stack>
+      <Section title="From">
+        <ListCard>
+          <BookRow book={book} onPress={() => navigation.push('BookDetail', { bookId: book.id })} />
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BookCover } from '@/components/books/BookCover';
+import { RatingInput } from '@/components/books/Rating';
+import { STATUS_ICONS } from '@/components/books/StatusBadge';
+import { Chip, ChipGroup } from '@/components/controls/Chip';
+import { ActionSheet } from '@/components/overlays/ActionSheet';
+import { Text } from '@/components/Text';
+import {
+  formatAuthors,
+  formatBookTitle,
+  formatCount,
+  formatYear,
+  joinDetails,
+  STATUS_NAMES,
+} from '@/domain/formatting';
+import { READING_STATUSES } from '@/domain/records';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useLayout } from '@/themes/layout';
+import { SPACING } from '@/themes/tokens';
+
+import { useBookActions } from '../../hooks/useBookActions';
+import type { BookDetail } from '../../hooks/useBookDetail';
+
+const MAX_COVER_WIDTH = 140;
+const COVER_WIDTH_FRACTION = 0.35;
+const LONG_TITLE_LENGTH = 40;
+/** A title longer than this goes under the cover, where it has the full width. */
+const STACKED_TITLE_LENGTH = 90;
+
+export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
+  const { contentWidth, isLargeText } = useLayout();
+  const { setRating, setStatus } = useBookActions(book);
+  const statusSheet = useDisclosure();
+  const title = formatBookTitle(book);
+  const isStacked = isLargeText || title.length > STACKED_TITLE_LENGTH;
+  const edition = joinDetails([
+    book.year !== null && formatYear(book.year),
+    book.pages !== null && formatCount(book.pages, 'page'),
+  ]);
+  const statusActions = READING_STATUSES.map((status) => ({
+    icon: STATUS_ICONS[status],
+    title: STATUS_NAMES[status],
+    isSelected: status === book.status,
+    onPress: () => setStatus(status),
+  }));
+
+  return (
+    <View style={[styles.hero, !isStacked && styles.sideBySide]}>
+      <BookCover
+        book={book}
+        width={Math.min(MAX_COVER_WIDTH, contentWidth * COVER_WIDTH_FRACTION)}
+      />
+      <View style={[styles.details, !isStacked && styles.detailsBesideCover]}>
+        <Text
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          selectable
+        >
+          {title}
+        </Text>
+        {book.authors.length > 0 && <Text numberOfLines={3}>{formatAuthors(book.authors)}</Text>}
+        {edition !== '' && (
+          <Text variant="caption" color="onSurfaceVariant">
+            {edition}
+          </Text>
+        )}
+        <RatingInput rating={book.rating} onChange={setRating} />
+        <ChipGroup>
+          <Chip
+            label={STATUS_NAMES[book.status]}
+            accessibilityLabel={`Status: ${STATUS_NAMES[book.status]}`}
+            icon={STATUS_ICONS[book.status]}
+            trailingIcon={ArrowDown01Icon}
+            onPress={statusSheet.open}
+          />
+        </ChipGroup>
+      </View>
+      <ActionSheet
+        title="Status"
+        actions={statusActions}
+        isOpen={statusSheet.isOpen}
+        onClose={statusSheet.close}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: SPACING.lg },
+  sideBySide: { flexDirection: 'row' },
+  details: { gap: 2 },
+  detailsBesideCover: { flex: 1, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,67 @@
+import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
+import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/controls/IconButton';
+import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { formatCount, formatList } from '@/domain/formatting';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { DETAIL_TABS, type BookDetail, type DetailTab } from '../../hooks/useBookDetail';
+import { useDeleteBooks } from '../../hooks/useDeleteBooks';
+
+const RECORD_NAMES: Record<DetailTab, string> = {
+  note: 'note',
+  quote: 'quote',
+  crossRef: 'cross-reference',
+};
+
+function describeDeletion(counts: BookDetail['counts']): string {
+  const parts = DETAIL_TABS.filter((tab) => counts[tab] > 0).map((tab) =>
+    formatCount(counts[tab], RECORD_NAMES[tab]),
+  );
+  return parts.length === 0
+    ? 'It will be removed from your library.'
+    : `Its ${formatList(parts)} will be deleted with it.`;
+}
+
+/** The header buttons of Book detail, with the sheet and dialog that they open. */
+export function BookMenu({ detail: { book, counts } }: { detail: BookDetail }): ReactElement {
+  const navigation = useAppNavigation();
+  const menu = useDisclosure();
+  const deleteDialog = useDisclosure();
+  const deleteBooks = useDeleteBooks(navigation.goBack);
+  const actions: SheetAction[] = [
+    {
+      icon: Delete02Icon,
+      title: 'Delete book',
+      isDestructive: true,
+      trailing: null,
+      onPress: deleteDialog.open,
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={PencilEdit02Icon}
+        label="Edit book"
+        onPress={() => navigation.navigate('BookForm', { bookId: book.id })}
+      />
+      <IconButton icon={MoreHorizontalIcon} label="More actions" onPress={menu.open} />
+      <ActionSheet title="This book" actions={actions} isOpen={menu.isOpen} onClose={menu.close} />
+      <ConfirmDialog
+        icon={Delete02Icon}
+        title="Delete this book?"
+        message={describeDeletion(counts)}
+        confirmLabel="Delete"
+        onConfirm={() => deleteBooks.run([book.id])}
+        isOpen={deleteDialog.isOpen}
+        onClose={deleteDialog.close}
+      />
+    </>
+  );
+}

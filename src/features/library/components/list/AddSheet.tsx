@@ -1,0 +1,21 @@
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import type { ReactElement } from 'react';
+
+import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
+import type { OverlayProps } from '@/components/overlays/Overlay';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+export function AddSheet({ isOpen, onClose }: OverlayProps): ReactElement {
+  const navigation = useAppNavigation();
+  const actions: SheetAction[] = [
+    {
+      icon: PencilEdit02Icon,
+      title: 'Manual',
+      caption: 'Type in a title and author',
+      onPress: () => navigation.navigate('BookForm', {}),
+    },
+  ];
+  return (
+    <ActionSheet title="Add to your library" actions={actions} isOpen={isOpen} onClose={onClose} />
+  );
+}

@@ -1,0 +1,71 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { splitIntoChunks } from '@/domain/collections';
+import type { BookSummary } from '@/domain/records';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { BookCardRow } from './BookCardRow';
+import { BookGridRow } from './BookGridRow';
+import { CollectionSkeleton } from './CollectionSkeleton';
+import { QuickFilters } from './QuickFilters';
+import { useGridMetrics } from '../../hooks/useGridMetrics';
+import type { Library } from '../../hooks/useLibrary';
+import type { LibraryFacets } from '../../libraryFilters';
+import { NO_FILTER } from '../../libraryViewStore';
+
+interface BookCollectionProps {
+  library: Library;
+  facets: LibraryFacets;
+}
+
+export function BookCollection({ library, facets }: BookCollectionProps): ReactElement {
+  const { books, filter, sort, isGrid } = library;
+  const navigation = useAppNavigation();
+  const listRef = useRef<FlashListRef<BookSummary[]>>(null);
+  const { columnCount } = useGridMetrics();
+  const booksPerRow = isGrid ? columnCount : 1;
+  const rows = useMemo(() => splitIntoChunks(books.items, booksPerRow), [books.items, booksPerRow]);
+  const RowComponent = isGrid ? BookGridRow : BookCardRow;
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, sort]);
+
+  return (
+    <ScreenList
+      key={booksPerRow}
+      ref={listRef}
+      data={rows}
+      renderItem={({ item }) => (
+        <RowComponent
+          books={item}
+          onOpenBook={(bookId) => navigation.navigate('BookDetail', { bookId })}
+        />
+      )}
+      onEndReached={books.loadNextPage}
+      ListHeaderComponent={<QuickFilters library={library} facets={facets} />}
+      ListEmptyComponent={
+        <QueryFallback query={books} skeleton={<CollectionSkeleton isGrid={isGrid} />}>
+          <EmptyState
+            illustration="search"
+            title="No books match"
+            message="None of your books fits these filters."
+          >
+            <Button
+              variant="outlined"
+              label="Show all books"
+              onPress={() => library.setFilter(NO_FILTER)}
+            />
+          </EmptyState>
+        </QueryFallback>
+      }
+    />
+  );
+}

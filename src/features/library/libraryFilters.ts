@@ -1,0 +1,56 @@
+import { countBooksByStatus, type BookFilter, type StatusCounts } from '@/database/bookRepository';
+import { listLabels } from '@/database/labelRepository';
+import { createLabelKey, normalizeLabels, type LabelKind } from '@/domain/labels';
+import type { SqlReader } from '@/services/SqlDatabase';
+
+const FILTER_FIELDS = { tag: 'tags', theme: 'themes' } as const;
+
+/** What the library can be filtered by. Labels are most used first. */
+export interface LibraryFacets {
+  bookCount: number;
+  statusCounts: StatusCounts;
+  tags: string[];
+  themes: string[];
+}
+
+export interface LabelOption {
+  kind: LabelKind;
+  name: string;
+  isSelected: boolean;
+}
+
+export async function readLibraryFacets(reader: SqlReader): Promise<LibraryFacets> {
+  const statusCounts = await countBooksByStatus(reader);
+  const tags = await listLabels(reader, 'tag', ['book']);
+  const themes = await listLabels(reader, 'theme', ['book']);
+  return {
+    bookCount: Object.values(statusCounts).reduce((sum, count) => sum + count, 0),
+    statusCounts,
+    tags: tags.map(({ name }) => name),
+    themes: themes.map(({ name }) => name),
+  };
+}
+
+/** Includes a selected label that no book has any more, so that it can be deselected. */
+export function listLabelOptions(
+  kind: LabelKind,
+  facets: LibraryFacets,
+  filter: BookFilter,
+): LabelOption[] {
+  const field = FILTER_FIELDS[kind];
+  const selectedKeys = new Set(filter[field].map(createLabelKey));
+  return normalizeLabels([...facets[field], ...filter[field]]).map((name) => ({
+    kind,
+    name,
+    isSelected: selectedKeys.has(createLabelKey(name)),
+  }));
+}
+
+export function toggleFilterLabel(filter: BookFilter, kind: LabelKind, name: string): BookFilter {
+  const field = FILTER_FIELDS[kind];
+  const otherNames = filter[field].filter(
+    (selectedName) => createLabelKey(selectedName) !== createLabelKey(name),
+  );
+  const wasSelected = otherNames.length < filter[field].length;
+  return { ...filter, [field]: wasSelected ? otherNames : [...otherNames, name] };
+}

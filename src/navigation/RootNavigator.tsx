@@ -1,0 +1,61 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useMemo, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AnnotationDetailScreen } from '@/features/annotations/screens/AnnotationDetailScreen';
+import { AnnotationEditorScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
+import { BookDetailScreen } from '@/features/library/screens/BookDetailScreen';
+import { BookFormScreen } from '@/features/library/screens/BookFormScreen';
+import { CrossRefEditorScreen } from '@/features/library/screens/CrossRefEditorScreen';
+import { CrossRefPickerScreen } from '@/features/library/screens/CrossRefPickerScreen';
+import { useTheme, type Theme } from '@/themes/theme';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme({ dark, colors }: Theme): NavigationTheme {
+  return {
+    dark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.primary,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const animation = useReducedMotion() ? 'fade' : 'default';
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+        <Stack.Screen name="BookForm" component={BookFormScreen} />
+        <Stack.Screen name="CrossRefPicker" component={CrossRefPickerScreen} />
+        <Stack.Screen name="AnnotationDetail" component={AnnotationDetailScreen} />
+        <Stack.Screen name="AnnotationEditor" component={AnnotationEditorScreen} />
+        <Stack.Screen name="CrossRefEditor" component={CrossRefEditorScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

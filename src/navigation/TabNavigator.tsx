@@ -1,0 +1,30 @@
+import Books02Icon from '@hugeicons/core-free-icons/Books02Icon';
+import CompassIcon from '@hugeicons/core-free-icons/CompassIcon';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import type { IconSource } from '@/components/Icon';
+import { LibraryScreen } from '@/features/library/screens/LibraryScreen';
+import { RecommendationsScreen } from '@/features/recommendations/screens/RecommendationsScreen';
+
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
+  Library: Books02Icon,
+  Recommendations: CompassIcon,
+};
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar icons={TAB_ICONS} {...tabBarProps} />}
+    >
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Recommendations" component={RecommendationsScreen} />
+    </Tab.Navigator>
+  );
+}

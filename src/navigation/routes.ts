@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { AnnotationType } from '@/domain/records';
+
+export type TabParamList = {
+  Library: undefined;
+  Recommendations: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  BookDetail: { bookId: string };
+  /** Edits the book with bookId, or adds one. */
+  BookForm: { bookId?: string };
+  CrossRefPicker: { bookId: string };
+  AnnotationDetail: { type: AnnotationType; annotationId: string };
+  /** Edits the note or quote with annotationId, or adds one to the book. */
+  AnnotationEditor: { type: AnnotationType; bookId: string; annotationId?: string };
+  CrossRefEditor: { bookId: string; otherBookId: string; crossRefId?: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;

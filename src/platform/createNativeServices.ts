@@ -1,0 +1,45 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { readConfiguration } from '@/services/configuration';
+import type { Services } from '@/services/Services';
+
+import { createExpoDocumentPicker } from './expoDocumentPicker';
+import { createExpoFileSystem } from './expoFileSystem';
+import { createExpoHaptics } from './expoHaptics';
+import { createExpoImagePicker, createExpoImageResizer } from './expoImages';
+import { createExpoShareSheet } from './expoShareSheet';
+import { openExpoSqlDatabase } from './expoSqlDatabase';
+import { createHttpRecommendationClient } from './httpRecommendationClient';
+import { loadInstallId } from './installId';
+import { createMmkvKeyValueStore } from './mmkvKeyValueStore';
+import { createNetInfoMonitor } from './netInfoMonitor';
+import { createTfliteEmbeddingModel } from './tfliteEmbeddingModel';
+
+export function createNativeServices(): Services {
+  const { recommendationsUrl } = readConfiguration();
+  return {
+    installId: loadInstallId(),
+    createUuid: randomUUID,
+    openSqlDatabase: () => openExpoSqlDatabase('endleaf.db'),
+    openWebPage: async (url) => {
+      await openBrowserAsync(url);
+    },
+    copyText: async (text) => {
+      await setStringAsync(text);
+    },
+    keyValueStore: createMmkvKeyValueStore(),
+    fileSystem: createExpoFileSystem(),
+    imagePicker: createExpoImagePicker(),
+    imageResizer: createExpoImageResizer(),
+    documentPicker: createExpoDocumentPicker(),
+    shareSheet: createExpoShareSheet(),
+    networkMonitor: createNetInfoMonitor(),
+    haptics: createExpoHaptics(),
+    embeddingModel: createTfliteEmbeddingModel(),
+    recommendationClient:
+      recommendationsUrl === null ? null : createHttpRecommendationClient(recommendationsUrl),
+    crashReporter: { reportError: (error) => console.error(error) },
+  };
+}

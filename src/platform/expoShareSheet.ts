@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { ShareSheet } from '@/services/ShareSheet';
+
+export function createExpoShareSheet(): ShareSheet {
+  // The receiving app may read a file after the sheet closes, so files stay until the next launch.
+  const directory = new Directory(Paths.cache, 'shared');
+  if (directory.exists) directory.delete();
+
+  return {
+    async shareFile({ name, mimeType, bytes }) {
+      directory.create({ idempotent: true });
+      const file = new File(directory, name);
+      file.write(bytes);
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    },
+
+    async shareText(message) {
+      await Share.share({ message });
+    },
+  };
+}
