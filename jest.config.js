@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   '@exodus/bytes',
   '@hugeicons',
+  '@litertjs',
   '@noble',
   '@sentry/react-native',
   '@shopify/flash-list',

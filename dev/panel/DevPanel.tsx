@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { RecommendationsSection } from './RecommendationsSection';
+import type { DevServices } from '../services/createDevServices';
+import { DeviceSection } from './DeviceSection';
+import { LibrarySection } from './LibrarySection';
+
+const WIDE_WINDOW_QUERY = '(min-width: 900px)';
+
+function DevPanel({ services }: { services: DevServices }): ReactElement {
+  return (
+    <details className="dev-panel" open={matchMedia(WIDE_WINDOW_QUERY).matches}>
+      <summary>Dev panel</summary>
+      <LibrarySection />
+      <DeviceSection services={services} />
+      <RecommendationsSection />
+    </details>
+  );
+}
+
+/** The panel has its own React root beside the body, which is the phone's frame. */
+export function mountDevPanel(services: DevServices): void {
+  const container = document.documentElement.appendChild(document.createElement('aside'));
+  createRoot(container).render(<DevPanel services={services} />);
+}

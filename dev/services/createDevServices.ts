@@ -1,0 +1,42 @@
+import type { Services } from '@/services/Services';
+import { createFakeHaptics } from '@test/fakes/fakeHaptics';
+import { createFakeNetworkMonitor, type FakeNetworkMonitor } from '@test/fakes/fakeNetworkMonitor';
+
+import { createBrowserEmbeddingModel } from './browserEmbeddingModel';
+import { createBrowserFileSystem } from './browserFileSystem';
+import { createBrowserDocumentPicker, createBrowserImagePicker } from './browserPickers';
+import { createBrowserShareSheet } from './browserShareSheet';
+import { createCanvasImageResizer } from './canvasImageResizer';
+import { createDeviceKeyValueStore, loadInstallId } from './deviceStorage';
+import { devRecommendationClient } from './devRecommendationClient';
+import { openWasmSqlDatabase } from './wasmSqlDatabase';
+
+/** Services, with the controls that the dev panel operates. */
+export interface DevServices extends Services {
+  networkMonitor: FakeNetworkMonitor;
+}
+
+export async function createDevServices(): Promise<DevServices> {
+  const keyValueStore = createDeviceKeyValueStore();
+  const networkMonitor = createFakeNetworkMonitor();
+  return {
+    installId: loadInstallId(keyValueStore),
+    createUuid: () => crypto.randomUUID(),
+    openSqlDatabase: () => openWasmSqlDatabase(),
+    openWebPage: async (url) => {
+      window.open(url, '_blank', 'noopener');
+    },
+    copyText: (text) => navigator.clipboard.writeText(text),
+    keyValueStore,
+    fileSystem: await createBrowserFileSystem(),
+    imagePicker: createBrowserImagePicker(),
+    imageResizer: createCanvasImageResizer(),
+    documentPicker: createBrowserDocumentPicker(),
+    shareSheet: createBrowserShareSheet(),
+    networkMonitor,
+    haptics: createFakeHaptics(),
+    embeddingModel: createBrowserEmbeddingModel(),
+    recommendationClient: devRecommendationClient,
+    crashReporter: { reportError: (error) => console.warn(error) },
+  };
+}
