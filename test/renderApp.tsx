@@ -6,7 +6,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import type { Role } from 'react-native';
+import { Dimensions, type Role } from 'react-native';
 
 import { App } from '@/App';
 import type { RecordContent } from '@/domain/records';
@@ -17,6 +17,9 @@ import { seedRecords } from './fakes/inMemoryDatabase';
 
 // Screens wait for real SQLite, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+// React Native's Jest preset reports a font scale of 2.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 interface RenderOptions {
   records?: RecordContent[];
