@@ -83,6 +83,7 @@ describe('buildPortrait', () => {
     const portrait = await buildPortraitOf(
       [{ tags: ['sci-fi', 'polar expeditions'] }],
       failingModel,
+      jest.fn(),
     );
 
     expect(portrait.descriptors).toEqual([{ key: 'science-fiction', weight: 1 }]);

@@ -27,7 +27,7 @@ export const SUBJECT_ALIASES = {
   business:
     'entrepreneurship, marketing, companies, careers, work, innovation, startups, professional development',
   leadership: 'management, leaders, strategy, teamwork, negotiation',
-  productivity: 'time management, habits, focus, discipline, attention, procrastination',
+  productivity: 'time management, habits, focus, discipline, procrastination',
   economics: 'economy, econ, capitalism, markets, trade',
   money: 'finance, personal finance, wealth, investment, banking, wall street',
   history: 'world history, civilisation, historians, social history, microhistory',
