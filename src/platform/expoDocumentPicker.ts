@@ -3,7 +3,12 @@ import { File } from 'expo-file-system';
 
 import type { DocumentPicker } from '@/services/DocumentPicker';
 
+import { clearCacheDirectory } from './cacheDirectory';
+
 export function createExpoDocumentPicker(): DocumentPicker {
+  // expo-document-picker copies each picked file here and never removes it.
+  clearCacheDirectory('DocumentPicker');
+
   return {
     async pickDocument() {
       // File providers disagree on the MIME type of CSV and TSV files, so none is filtered out.

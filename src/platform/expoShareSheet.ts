@@ -1,13 +1,14 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { ShareSheet } from '@/services/ShareSheet';
 
+import { clearCacheDirectory } from './cacheDirectory';
+
 export function createExpoShareSheet(): ShareSheet {
   // The receiving app may read a file after the sheet closes, so files stay until the next launch.
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  const directory = clearCacheDirectory('shared');
 
   return {
     async shareFile({ name, mimeType, bytes }) {
