@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_IDENTIFIER = 'app.endleaf.notebook';
+const BURGUNDY = '#8b2e2e';
 
 const config: ExpoConfig = {
   name: 'Endleaf',
@@ -10,10 +11,36 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_IDENTIFIER, supportsTablet: true },
-  android: { package: APP_IDENTIFIER },
+  icon: './assets/images/icon.png',
+  scheme: 'endleaf',
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    supportsTablet: true,
+    icon: {
+      light: './assets/images/icon.png',
+      dark: './assets/images/icon-dark.png',
+      tinted: './assets/images/icon-tinted.png',
+    },
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-foreground.png',
+      monochromeImage: './assets/images/adaptive-monochrome.png',
+      backgroundColor: BURGUNDY,
+    },
+  },
   plugins: [
     'expo-sqlite',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 200,
+        backgroundColor: BURGUNDY,
+        dark: { image: './assets/images/splash-dark.png', backgroundColor: '#12100e' },
+      },
+    ],
     [
       'expo-image-picker',
       {

@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/feedback/ToastHost';
+import { ThematicProvider } from '@/features/search/thematic/components/ThematicProvider';
 import { CrashScreen } from '@/features/startup/CrashScreen';
 import { DatabaseProvider } from '@/features/startup/DatabaseProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -30,7 +31,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
                 onError={(error) => services.crashReporter.reportError(error)}
               >
                 <DatabaseProvider>
-                  <RootNavigator />
+                  <ThematicProvider>
+                    <RootNavigator />
+                  </ThematicProvider>
                 </DatabaseProvider>
               </ErrorBoundary>
               <ToastHost />

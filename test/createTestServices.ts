@@ -7,6 +7,7 @@ import type { SharedFile } from '@/services/ShareSheet';
 import { createFakeHaptics } from './fakes/fakeHaptics';
 import { createFakeNetworkMonitor } from './fakes/fakeNetworkMonitor';
 import { createFakeRecommendationClient } from './fakes/fakeRecommendationClient';
+import { createFakeTextRecognizer } from './fakes/fakeTextRecognizer';
 import { createInMemoryConnection } from './fakes/inMemoryDatabase';
 import { createInMemoryFileSystem, createInMemoryKeyValueStore } from './fakes/inMemoryStorage';
 import { nodeEmbeddingModel } from './fakes/nodeEmbeddingModel';
@@ -37,6 +38,7 @@ export function createTestServices() {
     haptics: createFakeHaptics(),
     embeddingModel: nodeEmbeddingModel,
     recommendationClient: createFakeRecommendationClient(),
+    textRecognizer: createFakeTextRecognizer(),
     crashReporter: { reportError: jest.fn() },
   } satisfies Services;
 }

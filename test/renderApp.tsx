@@ -21,6 +21,11 @@ configure({ asyncUtilTimeout: 15_000 });
 // React Native's Jest preset reports a font scale of 2.
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
+// The whole app runs on real timers, so its background work updates state outside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 interface RenderOptions {
   records?: RecordContent[];
   services?: TestServices;

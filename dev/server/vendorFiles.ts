@@ -9,6 +9,9 @@ const VENDOR_FILES: Record<string, string> = {
   litert: '@litertjs/core/wasm',
   'sqlite/sqlite3.mjs': '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.mjs',
   'sqlite/sqlite3.wasm': '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.wasm',
+  'tesseract/worker.min.js': 'tesseract.js/dist/worker.min.js',
+  'tesseract/core.wasm.js': 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+  'tesseract/eng.traineddata.gz': '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
 };
 
 /** Puts the WebAssembly libraries and the SQLite worker where the preview serves them. */

@@ -9,6 +9,7 @@ import { createBrowserShareSheet } from './browserShareSheet';
 import { createCanvasImageResizer } from './canvasImageResizer';
 import { createDeviceKeyValueStore, loadInstallId } from './deviceStorage';
 import { devRecommendationClient } from './devRecommendationClient';
+import { createTesseractTextRecognizer } from './tesseractTextRecognizer';
 import { openWasmSqlDatabase } from './wasmSqlDatabase';
 
 /** Services, with the controls that the dev panel operates. */
@@ -37,6 +38,7 @@ export async function createDevServices(): Promise<DevServices> {
     haptics: createFakeHaptics(),
     embeddingModel: createBrowserEmbeddingModel(),
     recommendationClient: devRecommendationClient,
+    textRecognizer: createTesseractTextRecognizer(),
     crashReporter: { reportError: (error) => console.warn(error) },
   };
 }

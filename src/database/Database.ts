@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { SqlDatabase, SqlReader } from '@/services/SqlDatabase';
 
 /** What a transaction changed. "library" covers records and everything shown with them. */
-export type ChangeTopic = 'library' | 'pendingChanges' | 'embeddings' | 'sync';
+export type ChangeTopic = 'library' | 'pendingChanges' | 'sync';
 
 type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
 

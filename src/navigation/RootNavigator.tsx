@@ -14,6 +14,13 @@ import { BookDetailScreen } from '@/features/library/screens/BookDetailScreen';
 import { BookFormScreen } from '@/features/library/screens/BookFormScreen';
 import { CrossRefEditorScreen } from '@/features/library/screens/CrossRefEditorScreen';
 import { CrossRefPickerScreen } from '@/features/library/screens/CrossRefPickerScreen';
+import { ResearchLinkEditorScreen } from '@/features/research/screens/ResearchLinkEditorScreen';
+import { ResearchLinkPresetsScreen } from '@/features/research/screens/ResearchLinkPresetsScreen';
+import { ResearchLinksScreen } from '@/features/research/screens/ResearchLinksScreen';
+import { AboutScreen } from '@/features/settings/screens/AboutScreen';
+import { AppearanceScreen } from '@/features/settings/screens/AppearanceScreen';
+import { LicensesScreen } from '@/features/settings/screens/LicensesScreen';
+import { LicenseTextScreen } from '@/features/settings/screens/LicenseTextScreen';
 import { useTheme, type Theme } from '@/themes/theme';
 
 import type { RootStackParamList } from './routes';
@@ -55,6 +62,13 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="AnnotationDetail" component={AnnotationDetailScreen} />
         <Stack.Screen name="AnnotationEditor" component={AnnotationEditorScreen} />
         <Stack.Screen name="CrossRefEditor" component={CrossRefEditorScreen} />
+        <Stack.Screen name="Appearance" component={AppearanceScreen} />
+        <Stack.Screen name="ResearchLinks" component={ResearchLinksScreen} />
+        <Stack.Screen name="ResearchLinkPresets" component={ResearchLinkPresetsScreen} />
+        <Stack.Screen name="ResearchLinkEditor" component={ResearchLinkEditorScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

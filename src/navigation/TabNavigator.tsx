@@ -1,11 +1,13 @@
 import Books02Icon from '@hugeicons/core-free-icons/Books02Icon';
 import CompassIcon from '@hugeicons/core-free-icons/CompassIcon';
+import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import type { IconSource } from '@/components/Icon';
 import { LibraryScreen } from '@/features/library/screens/LibraryScreen';
 import { RecommendationsScreen } from '@/features/recommendations/screens/RecommendationsScreen';
+import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -15,6 +17,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
   Library: Books02Icon,
   Recommendations: CompassIcon,
+  Settings: Settings01Icon,
 };
 
 export function TabNavigator(): ReactElement {
@@ -25,6 +28,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Recommendations" component={RecommendationsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

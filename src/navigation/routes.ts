@@ -6,6 +6,7 @@ import type { AnnotationType } from '@/domain/records';
 export type TabParamList = {
   Library: undefined;
   Recommendations: undefined;
+  Settings: undefined;
 };
 
 export type RootStackParamList = {
@@ -18,6 +19,14 @@ export type RootStackParamList = {
   /** Edits the note or quote with annotationId, or adds one to the book. */
   AnnotationEditor: { type: AnnotationType; bookId: string; annotationId?: string };
   CrossRefEditor: { bookId: string; otherBookId: string; crossRefId?: string };
+  Appearance: undefined;
+  ResearchLinks: undefined;
+  ResearchLinkPresets: undefined;
+  /** Edits the link with linkId, or adds one, for the catalog system with systemId if given. */
+  ResearchLinkEditor: { linkId?: string; systemId?: string };
+  About: undefined;
+  Licenses: undefined;
+  LicenseText: { packageId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -13,6 +13,7 @@ import { createExpoShareSheet } from './expoShareSheet';
 import { openExpoSqlDatabase } from './expoSqlDatabase';
 import { createHttpRecommendationClient } from './httpRecommendationClient';
 import { loadInstallId } from './installId';
+import { createMlKitTextRecognizer } from './mlKitTextRecognizer';
 import { createMmkvKeyValueStore } from './mmkvKeyValueStore';
 import { createNetInfoMonitor } from './netInfoMonitor';
 import { createTfliteEmbeddingModel } from './tfliteEmbeddingModel';
@@ -40,6 +41,7 @@ export function createNativeServices(): Services {
     embeddingModel: createTfliteEmbeddingModel(),
     recommendationClient:
       recommendationsUrl === null ? null : createHttpRecommendationClient(recommendationsUrl),
+    textRecognizer: createMlKitTextRecognizer(),
     crashReporter: { reportError: (error) => console.error(error) },
   };
 }

@@ -9,6 +9,7 @@ import type { NetworkMonitor } from './NetworkMonitor';
 import type { RecommendationClient } from './RecommendationClient';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlDatabase } from './SqlDatabase';
+import type { TextRecognizer } from './TextRecognizer';
 
 /** Everything that needs the device or the network. Each entry point passes its own to App. */
 export interface Services {
@@ -29,5 +30,6 @@ export interface Services {
   embeddingModel: EmbeddingModel;
   /** Null when no server address is configured. */
   recommendationClient: RecommendationClient | null;
+  textRecognizer: TextRecognizer;
   crashReporter: CrashReporter;
 }

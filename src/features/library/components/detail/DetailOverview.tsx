@@ -8,6 +8,7 @@ import { HorizontalScroller } from '@/components/layout/HorizontalScroller';
 import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { formatDate, formatNumber, joinDetails } from '@/domain/formatting';
+import { ResearchRow } from '@/features/research/components/ResearchRow';
 import { SPACING } from '@/themes/tokens';
 
 import { BookHero } from './BookHero';
@@ -84,6 +85,7 @@ export function DetailOverview({
           {facts}
         </Text>
       )}
+      <ResearchRow book={book} />
       <SegmentedControl options={tabOptions} value={tab} onChange={onChangeTab} />
     </Stack>
   );
