@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_IDENTIFIER,
+    allowBackup: true,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-foreground.png',
       monochromeImage: './assets/images/adaptive-monochrome.png',
@@ -32,6 +33,17 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-sqlite',
+    'react-native-cloud-storage',
+    './plugins/withBackupRules',
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Endleaf uses the camera to scan barcodes, covers and pages. Photos are read on your phone.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {

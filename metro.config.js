@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { execFileSync } = require('node:child_process');
+
+// Every phone build loads this file, so the generated book index is always current.
+execFileSync(process.execPath, ['--import', 'tsx', 'scripts/data/build.ts'], { cwd: __dirname });
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('tflite');

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { ThematicProvider } from '@/features/search/thematic/components/ThematicProvider';
+import { BackgroundTasks } from '@/features/startup/BackgroundTasks';
 import { CrashScreen } from '@/features/startup/CrashScreen';
 import { DatabaseProvider } from '@/features/startup/DatabaseProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -34,6 +35,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
                   <ThematicProvider>
                     <RootNavigator />
                   </ThematicProvider>
+                  <BackgroundTasks />
                 </DatabaseProvider>
               </ErrorBoundary>
               <ToastHost />

@@ -4,7 +4,10 @@ import type { PickedDocument } from '@/services/DocumentPicker';
 import type { Services } from '@/services/Services';
 import type { SharedFile } from '@/services/ShareSheet';
 
+import { createFakeCamera } from './fakes/fakeCamera';
+import { createFakePersonalCloud } from './fakes/fakeCloudStorage';
 import { createFakeHaptics } from './fakes/fakeHaptics';
+import { createFakeLookupServices } from './fakes/fakeLookupServices';
 import { createFakeNetworkMonitor } from './fakes/fakeNetworkMonitor';
 import { createFakeRecommendationClient } from './fakes/fakeRecommendationClient';
 import { createFakeTextRecognizer } from './fakes/fakeTextRecognizer';
@@ -39,6 +42,9 @@ export function createTestServices() {
     embeddingModel: nodeEmbeddingModel,
     recommendationClient: createFakeRecommendationClient(),
     textRecognizer: createFakeTextRecognizer(),
+    camera: createFakeCamera(),
+    ...createFakeLookupServices(),
+    personalCloud: createFakePersonalCloud(),
     crashReporter: { reportError: jest.fn() },
   } satisfies Services;
 }

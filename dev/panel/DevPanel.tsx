@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
+import { CloudSection } from './CloudSection';
 import { RecommendationsSection } from './RecommendationsSection';
+import { ScannerSection } from './ScannerSection';
 import type { DevServices } from '../services/createDevServices';
 import { DeviceSection } from './DeviceSection';
 import { LibrarySection } from './LibrarySection';
@@ -15,6 +17,8 @@ function DevPanel({ services }: { services: DevServices }): ReactElement {
       <LibrarySection />
       <DeviceSection services={services} />
       <RecommendationsSection />
+      <ScannerSection />
+      <CloudSection services={services} />
     </details>
   );
 }

@@ -1,8 +1,10 @@
 import { spawn } from 'node:child_process';
 
 import { PREVIEW_PORT, PREVIEW_URL } from './ports';
+import { startLookupProvider } from './startLookupProvider';
 import { startRecommendationServers } from './startRecommendationServers';
 import { prepareVendorFiles } from './vendorFiles';
+import { buildBookIndex } from '../../scripts/data/buildBookIndex';
 
 function startMetro(): void {
   const metro = spawn(
@@ -23,8 +25,10 @@ function startMetro(): void {
 }
 
 async function startDevServers(): Promise<void> {
+  buildBookIndex();
   await prepareVendorFiles();
   process.env.EXPO_PUBLIC_DEV_RECOMMENDATIONS_URL = await startRecommendationServers();
+  process.env.EXPO_PUBLIC_DEV_LOOKUP_URL = await startLookupProvider();
   startMetro();
   console.log(`\nEndleaf preview: ${PREVIEW_URL}\n`);
 }

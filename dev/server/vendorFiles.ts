@@ -12,6 +12,7 @@ const VENDOR_FILES: Record<string, string> = {
   'tesseract/worker.min.js': 'tesseract.js/dist/worker.min.js',
   'tesseract/core.wasm.js': 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
   'tesseract/eng.traineddata.gz': '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  'zxing/zxing_full.wasm': 'zxing-wasm/dist/full/zxing_full.wasm',
 };
 
 /** Puts the WebAssembly libraries and the SQLite worker where the preview serves them. */

@@ -8,13 +8,17 @@ import { createBrowserDocumentPicker, createBrowserImagePicker } from './browser
 import { createBrowserShareSheet } from './browserShareSheet';
 import { createCanvasImageResizer } from './canvasImageResizer';
 import { createDeviceKeyValueStore, loadInstallId } from './deviceStorage';
+import { createDevLookupServices } from './devLookupServices';
+import { createDevPersonalCloud, type DevPersonalCloud } from './devPersonalCloud';
 import { devRecommendationClient } from './devRecommendationClient';
 import { createTesseractTextRecognizer } from './tesseractTextRecognizer';
 import { openWasmSqlDatabase } from './wasmSqlDatabase';
+import { devCamera } from '../camera/devCamera';
 
 /** Services, with the controls that the dev panel operates. */
 export interface DevServices extends Services {
   networkMonitor: FakeNetworkMonitor;
+  personalCloud: DevPersonalCloud;
 }
 
 export async function createDevServices(): Promise<DevServices> {
@@ -39,6 +43,9 @@ export async function createDevServices(): Promise<DevServices> {
     embeddingModel: createBrowserEmbeddingModel(),
     recommendationClient: devRecommendationClient,
     textRecognizer: createTesseractTextRecognizer(),
+    camera: devCamera,
+    ...createDevLookupServices(),
+    personalCloud: createDevPersonalCloud(),
     crashReporter: { reportError: (error) => console.warn(error) },
   };
 }

@@ -8,6 +8,7 @@ import type {
 } from '@/domain/records';
 import { createNextVersion, type WriteOrigin } from '@/domain/versions';
 
+import { updateCrossRefSearchIndex } from './crossRefSearchIndex';
 import type { Transaction } from './Database';
 import { getRecord } from './readRecords';
 import { isIndexedType, updateRecordIndexes, type StoredRecord } from './recordIndexes';
@@ -114,6 +115,7 @@ export async function storeRecords(
   for (const [type, batch] of splitIntoBatches(records)) {
     const storedRecords = await upsertRows(transaction, type, batch);
     if (isIndexedType(type)) await updateRecordIndexes(transaction, type, storedRecords);
+    if (type === 'crossRef') await updateCrossRefSearchIndex(transaction, storedRecords);
     transaction.markChanged('library');
 
     if (isPending) {
@@ -144,7 +146,7 @@ export async function editRecord<Type extends RecordType>(
   changes: Partial<RecordOfType<Type>>,
 ): Promise<void> {
   const record: LibraryRecord | null = await getRecord(transaction, type, id);
-  if (!record) throw new Error(`${type} with id ${id} does not exist`);
+  if (!record || record.purged) throw new Error(`${type} with id ${id} does not exist`);
   await saveRecords(transaction, [{ ...record, ...changes }], 'reader');
 }
 

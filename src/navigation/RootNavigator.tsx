@@ -10,6 +10,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AnnotationDetailScreen } from '@/features/annotations/screens/AnnotationDetailScreen';
 import { AnnotationEditorScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
+import { QuoteScanScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
+import { QuoteBookPickerScreen } from '@/features/annotations/screens/QuoteBookPickerScreen';
 import { BookDetailScreen } from '@/features/library/screens/BookDetailScreen';
 import { BookFormScreen } from '@/features/library/screens/BookFormScreen';
 import { CrossRefEditorScreen } from '@/features/library/screens/CrossRefEditorScreen';
@@ -17,10 +19,14 @@ import { CrossRefPickerScreen } from '@/features/library/screens/CrossRefPickerS
 import { ResearchLinkEditorScreen } from '@/features/research/screens/ResearchLinkEditorScreen';
 import { ResearchLinkPresetsScreen } from '@/features/research/screens/ResearchLinkPresetsScreen';
 import { ResearchLinksScreen } from '@/features/research/screens/ResearchLinksScreen';
+import { AllMatchesScreen } from '@/features/search/screens/AllMatchesScreen';
+import { BookSearchScreen } from '@/features/search/screens/BookSearchScreen';
+import { PassagesScreen } from '@/features/search/screens/PassagesScreen';
 import { AboutScreen } from '@/features/settings/screens/AboutScreen';
 import { AppearanceScreen } from '@/features/settings/screens/AppearanceScreen';
 import { LicensesScreen } from '@/features/settings/screens/LicensesScreen';
 import { LicenseTextScreen } from '@/features/settings/screens/LicenseTextScreen';
+import { RecentlyDeletedScreen } from '@/features/sync/screens/RecentlyDeletedScreen';
 import { useTheme, type Theme } from '@/themes/theme';
 
 import type { RootStackParamList } from './routes';
@@ -69,6 +75,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+        <Stack.Screen name="Passages" component={PassagesScreen} />
+        <Stack.Screen name="AllMatches" component={AllMatchesScreen} />
+        <Stack.Screen name="BookSearch" component={BookSearchScreen} />
+        <Stack.Screen name="QuoteScan" component={QuoteScanScreen} />
+        <Stack.Screen name="QuoteBookPicker" component={QuoteBookPickerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

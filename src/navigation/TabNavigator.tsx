@@ -1,5 +1,6 @@
 import Books02Icon from '@hugeicons/core-free-icons/Books02Icon';
 import CompassIcon from '@hugeicons/core-free-icons/CompassIcon';
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import type { ReactElement } from 'react';
 import type { IconSource } from '@/components/Icon';
 import { LibraryScreen } from '@/features/library/screens/LibraryScreen';
 import { RecommendationsScreen } from '@/features/recommendations/screens/RecommendationsScreen';
+import { SearchScreen } from '@/features/search/screens/SearchScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 
 import type { TabParamList } from './routes';
@@ -18,6 +20,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
   Library: Books02Icon,
   Recommendations: CompassIcon,
   Settings: Settings01Icon,
+  Search: Search01Icon,
 };
 
 export function TabNavigator(): ReactElement {
@@ -27,6 +30,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(tabBarProps) => <TabBar icons={TAB_ICONS} {...tabBarProps} />}
     >
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Recommendations" component={RecommendationsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -1,19 +1,22 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LookupResult } from '@/domain/bookMeta';
 import type { AnnotationType } from '@/domain/records';
 
 export type TabParamList = {
   Library: undefined;
   Recommendations: undefined;
   Settings: undefined;
+  Search: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   BookDetail: { bookId: string };
-  /** Edits the book with bookId, or adds one. */
-  BookForm: { bookId?: string };
+  /** Edits the book with bookId, confirms a scan that is not stored yet, or adds a book. */
+  BookForm: { bookId?: string; scan?: { isbn13: string; result: LookupResult } };
+  ScanIsbn: undefined;
   CrossRefPicker: { bookId: string };
   AnnotationDetail: { type: AnnotationType; annotationId: string };
   /** Edits the note or quote with annotationId, or adds one to the book. */
@@ -27,6 +30,17 @@ export type RootStackParamList = {
   About: undefined;
   Licenses: undefined;
   LicenseText: { packageId: string };
+  RecentlyDeleted: undefined;
+  Passages: {
+    collection: 'quotes' | 'notes' | 'favorites';
+    query?: string;
+    bookId?: string;
+    tag?: string;
+  };
+  AllMatches: { type: 'book' | 'crossRef'; query: string };
+  BookSearch: { bookId: string };
+  QuoteScan: { bookId: string };
+  QuoteBookPicker: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

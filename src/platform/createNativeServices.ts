@@ -5,21 +5,25 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { readConfiguration } from '@/services/configuration';
 import type { Services } from '@/services/Services';
 
+import { createExpoBookIndex } from './expoBookIndex';
+import { createExpoCamera } from './expoCamera';
 import { createExpoDocumentPicker } from './expoDocumentPicker';
 import { createExpoFileSystem } from './expoFileSystem';
 import { createExpoHaptics } from './expoHaptics';
 import { createExpoImagePicker, createExpoImageResizer } from './expoImages';
 import { createExpoShareSheet } from './expoShareSheet';
 import { openExpoSqlDatabase } from './expoSqlDatabase';
+import { createHttpCoverDownloader, createHttpLookupTier } from './httpLookup';
 import { createHttpRecommendationClient } from './httpRecommendationClient';
 import { loadInstallId } from './installId';
 import { createMlKitTextRecognizer } from './mlKitTextRecognizer';
 import { createMmkvKeyValueStore } from './mmkvKeyValueStore';
+import { createNativePersonalCloud } from './nativePersonalCloud';
 import { createNetInfoMonitor } from './netInfoMonitor';
 import { createTfliteEmbeddingModel } from './tfliteEmbeddingModel';
 
 export function createNativeServices(): Services {
-  const { recommendationsUrl } = readConfiguration();
+  const { lookupUrls, recommendationsUrl } = readConfiguration();
   return {
     installId: loadInstallId(),
     createUuid: randomUUID,
@@ -42,6 +46,11 @@ export function createNativeServices(): Services {
     recommendationClient:
       recommendationsUrl === null ? null : createHttpRecommendationClient(recommendationsUrl),
     textRecognizer: createMlKitTextRecognizer(),
+    camera: createExpoCamera(),
+    bookIndex: createExpoBookIndex(),
+    lookupProviders: lookupUrls.map(createHttpLookupTier),
+    coverDownloader: createHttpCoverDownloader(),
+    personalCloud: createNativePersonalCloud(),
     crashReporter: { reportError: (error) => console.error(error) },
   };
 }

@@ -1,3 +1,5 @@
+import type { Camera } from './Camera';
+import type { PersonalCloud } from './CloudStorage';
 import type { CrashReporter } from './CrashReporter';
 import type { DocumentPicker } from './DocumentPicker';
 import type { EmbeddingModel } from './EmbeddingModel';
@@ -5,6 +7,7 @@ import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { ImagePicker, ImageResizer } from './ImageServices';
 import type { KeyValueStore } from './KeyValueStore';
+import type { LookupServices } from './LookupServices';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { RecommendationClient } from './RecommendationClient';
 import type { ShareSheet } from './ShareSheet';
@@ -12,7 +15,7 @@ import type { SqlDatabase } from './SqlDatabase';
 import type { TextRecognizer } from './TextRecognizer';
 
 /** Everything that needs the device or the network. Each entry point passes its own to App. */
-export interface Services {
+export interface Services extends LookupServices {
   /** Identifies this installation in record versions. It stays out of device backups. */
   installId: string;
   createUuid: () => string;
@@ -31,5 +34,7 @@ export interface Services {
   /** Null when no server address is configured. */
   recommendationClient: RecommendationClient | null;
   textRecognizer: TextRecognizer;
+  camera: Camera;
+  personalCloud: PersonalCloud;
   crashReporter: CrashReporter;
 }

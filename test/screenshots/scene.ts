@@ -35,7 +35,7 @@ export const scene = test.extend<{ captureState: (name: string) => Promise<void>
           await page.waitForTimeout(RENDER_DELAY_MS);
           await page.screenshot({
             path: `screenshots/${name}/${layoutName}-${colorScheme}.png`,
-            style: '.dev-panel { display: none }',
+            style: '.dev-panel, .dev-camera { display: none }',
           });
         }
       }

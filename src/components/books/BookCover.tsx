@@ -1,9 +1,11 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { BookSummary } from '@/domain/records';
 import { useServices } from '@/services/useServices';
+import { coverRevisionStore } from '@/stores/coverRevisionStore';
 import { createThemedStyles } from '@/themes/theme';
 import { RADII } from '@/themes/tokens';
 
@@ -30,18 +32,20 @@ export function BookCover({ book, width, previewUri }: BookCoverProps): ReactEle
   const styles = useStyles();
   const storedUri = useCoverUri(book);
   const uri = previewUri ?? storedUri;
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  // A cover can sync after its book, so a failed image is tried again at each new revision.
+  const loadKey = `${uri}#${useStore(coverRevisionStore)}`;
+  const [failedLoadKey, setFailedLoadKey] = useState<string | null>(null);
 
   return (
     <View aria-hidden style={[styles.cover, { width, height: width / COVER_ASPECT_RATIO }]}>
-      {uri !== null && uri !== failedUri ? (
+      {uri !== null && loadKey !== failedLoadKey ? (
         <Image
           testID="cover-image"
           source={{ uri }}
           recyclingKey={uri}
           cachePolicy="memory"
           contentFit="cover"
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailedLoadKey(loadKey)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -153,7 +153,28 @@ function CrossedCloud({ colors }: DrawingProps): ReactElement {
   );
 }
 
+function CameraBesideBook({ colors }: DrawingProps): ReactElement {
+  return (
+    <>
+      <G
+        fill={colors.quoteSurface}
+        stroke={colors.outline}
+        strokeWidth={1.2}
+        strokeLinejoin="round"
+      >
+        <Path d="M105 62l6-12h28l6 12z" fill={colors.gilt} />
+        <Rect x={80} y={62} width={90} height={58} rx={8} />
+        <Circle cx={157} cy={74} r={3.5} fill={colors.gilt} />
+        <Circle cx={125} cy={91} r={17} stroke={colors.primary} strokeWidth={6} />
+        <Path d="M116 90a9 9 0 0 1 8-8" strokeLinecap="round" />
+      </G>
+      <Spine colors={colors} x={34} />
+    </>
+  );
+}
+
 const DRAWINGS = {
+  camera: CameraBesideBook,
   shelf: Shelf,
   page: PageWithPencil,
   quote: QuotedPage,

@@ -1,7 +1,9 @@
 import { useRef, useState, type RefObject } from 'react';
 
 import { linkBooks } from '@/database/crossRefRepository';
-import { editRecord } from '@/database/writeRecords';
+import { getRecord } from '@/database/readRecords';
+import { saveRecords } from '@/database/writeRecords';
+import { markDeleted } from '@/domain/recordContent';
 import type { CrossRef } from '@/domain/records';
 import { trimToNull } from '@/domain/text';
 import type { Action } from '@/hooks/useAction';
@@ -39,8 +41,17 @@ export function useCrossRefEditor(
   const saveLink = useWriteAction(async (transaction) => {
     if (isSavedRef.current) return;
     const fields = { comment: trimToNull(comment) };
-    if (!crossRef) await linkBooks(transaction, { fromBookId, toBookId, ...fields });
-    else if (hasChanges) await editRecord(transaction, 'crossRef', crossRef.id, fields);
+    const stored = crossRef && (await getRecord(transaction, 'crossRef', crossRef.id));
+    if (!stored || stored.deleted) {
+      await linkBooks(transaction, { fromBookId, toBookId, ...fields });
+    } else if (hasChanges) {
+      // A comment that synced after the editor opened is kept as a conflict tombstone.
+      const hasConflict = stored.comment !== null && stored.comment !== initialComment;
+      const conflictCopies = hasConflict
+        ? [markDeleted({ ...stored, id: transaction.createUuid() }, 'conflict')]
+        : [];
+      await saveRecords(transaction, [...conflictCopies, { ...stored, ...fields }], 'reader');
+    }
   }, leaveEditor);
   const removeLink = useUndoableDelete('crossRef', 'Link removed', leaveEditor);
 

@@ -1,6 +1,7 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -35,6 +36,11 @@ export function BookMenu({ detail: { book, counts } }: { detail: BookDetail }): 
   const deleteDialog = useDisclosure();
   const deleteBooks = useDeleteBooks(navigation.goBack);
   const actions: SheetAction[] = [
+    {
+      icon: Search01Icon,
+      title: 'Search this book',
+      onPress: () => navigation.push('BookSearch', { bookId: book.id }),
+    },
     {
       icon: Delete02Icon,
       title: 'Delete book',

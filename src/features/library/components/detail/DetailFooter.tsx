@@ -1,4 +1,5 @@
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
+import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
 import Link01Icon from '@hugeicons/core-free-icons/Link01Icon';
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import type { ReactElement } from 'react';
@@ -41,6 +42,14 @@ export function DetailFooter({ bookId, tab }: DetailFooterProps): ReactElement {
   }
   return (
     <ButtonRow>
+      {tab === 'quote' && (
+        <Button
+          variant="outlined"
+          icon={Camera01Icon}
+          label="Scan from page"
+          onPress={() => navigation.navigate('QuoteScan', { bookId })}
+        />
+      )}
       <AddAnnotationButton type={tab} bookId={bookId} />
     </ButtonRow>
   );

@@ -1,3 +1,4 @@
+import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import type { ReactElement } from 'react';
 
@@ -13,6 +14,12 @@ export function AddSheet({ isOpen, onClose }: OverlayProps): ReactElement {
       title: 'Manual',
       caption: 'Type in a title and author',
       onPress: () => navigation.navigate('BookForm', {}),
+    },
+    {
+      icon: Camera01Icon,
+      title: 'Scan quote',
+      caption: 'Photograph a printed page',
+      onPress: () => navigation.navigate('QuoteBookPicker'),
     },
   ];
   return (
