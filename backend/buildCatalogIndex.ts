@@ -1,4 +1,3 @@
-import { groupByKey } from '@/domain/collections';
 import { DESCRIPTOR_KEYS, type DescriptorKey } from '@/domain/recommendations/descriptors';
 import type { RecommendedBook } from '@/domain/recommendations/recommendationSchemas';
 import { foldText } from '@/domain/text';
@@ -16,13 +15,6 @@ export interface Candidate {
   authorKeys: string[];
 }
 
-/** The weight of descriptor `key` in the candidate at `index`. */
-interface Posting {
-  key: string;
-  index: number;
-  weight: number;
-}
-
 /** The best books of one descriptor. */
 export interface Shortlist {
   /** Inverse document frequency: high for a descriptor that few books have. */
@@ -32,8 +24,11 @@ export interface Shortlist {
   candidates: Candidate[];
   /** Each candidate's weight for this descriptor times its prior. */
   baseScores: number[];
-  /** An inverted index of the candidates, by descriptor key. */
-  postings: ReadonlyMap<string, Posting[]>;
+  /**
+   * Weights as percentages: a row for each of DESCRIPTOR_KEYS and a column for each
+   * candidate. Scoring is bound by cache misses, so this is one array of bytes.
+   */
+  weightMatrix: Uint8Array;
 }
 
 /** Holds only the descriptors that at least one book has. */
@@ -48,11 +43,9 @@ function createCandidate({ isbn13, title, authors, year }: CatalogBook): Candida
   return { book: { isbn13, title, authors, year }, authorKeys: authors.map(createAuthorKey) };
 }
 
-function createPostings(books: readonly CatalogBook[]): Map<string, Posting[]> {
-  const postings = books.flatMap((book, index) =>
-    Object.entries(book.descriptorWeights).map(([key, weight]) => ({ key, index, weight })),
-  );
-  return groupByKey(postings, (posting) => posting.key);
+function createWeightMatrix(books: readonly CatalogBook[]): Uint8Array {
+  const rows = DESCRIPTOR_KEYS.map((key) => books.map((book) => book.descriptorWeights[key] ?? 0));
+  return Uint8Array.from(rows.flat(), (weight) => Math.round(weight * 100));
 }
 
 function getBaseScore(book: CatalogBook, key: DescriptorKey): number {
@@ -75,7 +68,7 @@ export function buildCatalogIndex(catalog: readonly CatalogBook[]): CatalogIndex
       fictionShare: fictionCount / matches.length,
       candidates: bestMatches.map(createCandidate),
       baseScores: bestMatches.map((book) => getBaseScore(book, key)),
-      postings: createPostings(bestMatches),
+      weightMatrix: createWeightMatrix(bestMatches),
     });
   }
   return index;

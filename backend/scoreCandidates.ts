@@ -1,4 +1,4 @@
-import type { DescriptorKey } from '@/domain/recommendations/descriptors';
+import { DESCRIPTOR_KEYS, type DescriptorKey } from '@/domain/recommendations/descriptors';
 
 import type { Shortlist } from './buildCatalogIndex';
 
@@ -26,6 +26,8 @@ const AUDIENCE_AND_FORM_PENALTIES: Penalty[] = [
 /** The penalty for fiction when every interest is a non-fiction subject, and conversely. */
 const MAX_CATEGORY_PENALTY = 0.6;
 
+const ROW_INDEXES = new Map(DESCRIPTOR_KEYS.map((key, index) => [key, index]));
+
 /** Lists the penalties for the audiences, forms and categories that were not requested. */
 export function getPenalties(interests: readonly Interest[]): Penalty[] {
   let fictionImportance = 0;
@@ -45,18 +47,23 @@ export function getPenalties(interests: readonly Interest[]): Penalty[] {
 
 /** Scores each candidate of `shortlist`: its base score times its match with all `interests`. */
 export function scoreCandidates(
-  { baseScores, postings }: Shortlist,
+  { baseScores, weightMatrix }: Shortlist,
   interests: readonly Interest[],
   penalties: readonly Penalty[],
 ): Float64Array {
-  const scores = new Float64Array(baseScores.length);
+  const candidateCount = baseScores.length;
+  const scores = new Float64Array(candidateCount);
   for (const { key, importance } of interests) {
-    for (const { index, weight } of postings.get(key) ?? []) {
+    const rowOffset = (ROW_INDEXES.get(key) ?? 0) * candidateCount;
+    for (let index = 0; index < candidateCount; index += 1) {
+      const weight = (weightMatrix[rowOffset + index] ?? 0) / 100;
       scores[index] = (scores[index] ?? 0) + importance * weight * (baseScores[index] ?? 0);
     }
   }
   for (const { key, share } of penalties) {
-    for (const { index, weight } of postings.get(key) ?? []) {
+    const rowOffset = (ROW_INDEXES.get(key) ?? 0) * candidateCount;
+    for (let index = 0; index < candidateCount; index += 1) {
+      const weight = (weightMatrix[rowOffset + index] ?? 0) / 100;
       scores[index] = (scores[index] ?? 0) * (1 - share * weight);
     }
   }
