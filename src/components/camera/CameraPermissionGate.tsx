@@ -41,7 +41,7 @@ export function CameraUnavailable({
 }: CameraUnavailableProps): ReactElement {
   return (
     <Screen kind="form" title={flow.title} onBack={flow.onClose}>
-      <EmptyState illustration="search" title={heading} message={message}>
+      <EmptyState illustration="camera" title={heading} message={message}>
         <Button {...action} />
         {secondaryAction && <Button variant="outlined" {...secondaryAction} />}
         <Button variant="outlined" {...flow.alternative} />

@@ -14,7 +14,6 @@ import { TorchButton, type Torch } from './TorchButton';
 import { useShutter, type Shutter } from './useShutter';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
-import type { IconSource } from '../Icon';
 import { Row, Stack } from '../layout/Stack';
 import { useBottomInset } from '../layout/useContentPadding';
 import { Text } from '../Text';
@@ -26,8 +25,6 @@ interface PhotoCaptureProps extends CameraFlowProps {
   instruction: string;
   /** Replaces `instruction` until the promise of onPhoto settles. */
   busyMessage: string;
-  /** The icon of `alternative` beside the shutter. */
-  alternativeIcon?: IconSource;
   /** The photo at `uri` is deleted when the promise settles. A rejection asks for another photo. */
   onPhoto: (uri: string) => Promise<void>;
 }
@@ -36,7 +33,6 @@ function PhotoOverlay({
   instruction,
   busyMessage,
   alternative,
-  alternativeIcon = KeyboardIcon,
   shutter: { status, takePhoto },
   torch,
 }: PhotoCaptureProps & { shutter: Shutter; torch: Torch }): ReactElement {
@@ -55,7 +51,7 @@ function PhotoOverlay({
         {statusMessage ?? instruction}
       </Text>
       <Row gap="xxxl" style={styles.controls}>
-        <IconButton icon={alternativeIcon} style={styles.alternative} {...alternative} />
+        <IconButton icon={KeyboardIcon} style={styles.alternative} {...alternative} />
         <Touchable
           label="Take photo"
           aria-busy={status === 'busy'}

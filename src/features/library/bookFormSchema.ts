@@ -66,6 +66,10 @@ export function convertToBookFields({ isbn, ...fields }: Partial<BookFormValues>
   return { ...fields, isbn13: isbn?.isbn13 ?? null, isbn10: isbn?.isbn10 ?? null };
 }
 
+export function isSameInput<Input>(first: Input, second: Input): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Keeps the values whose input the reader changed, so a save never reverts another write. */
 export function pickChangedValues(
   values: BookFormValues,
@@ -74,6 +78,6 @@ export function pickChangedValues(
 ): Partial<BookFormValues> {
   const changedNames = bookFormSchema
     .keyof()
-    .options.filter((name) => JSON.stringify(input[name]) !== JSON.stringify(initialInput[name]));
+    .options.filter((name) => !isSameInput(input[name], initialInput[name]));
   return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
 }

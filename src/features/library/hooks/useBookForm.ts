@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type RefObject } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
-import { restoreBooks } from '@/database/bookDeletion';
-import { createRecordKeys, editRecord, saveRecords } from '@/database/writeRecords';
-import { createBookContent } from '@/domain/recordContent';
-import type { Book } from '@/domain/records';
+import type { Transaction } from '@/database/Database';
+import { requestCover, setCachedCover } from '@/database/lookupRepository';
+import type { Book, BookSummary } from '@/domain/records';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -18,57 +17,69 @@ import {
   type BookFormInput,
   type BookFormValues,
 } from '../bookFormSchema';
+import { addBook, updateBook } from '../saveBookForm';
+import { createScanInput, useAutofill, type Autofill, type Scan } from './useAutofill';
 import { useCoverChoice, type CoverChoice } from './useCoverChoice';
 
 export type BookFormControl = Control<BookFormInput, unknown, BookFormValues>;
 
+export interface BookFormSubject {
+  /** The book to edit. */
+  book?: Book & BookSummary;
+  /** The scan to confirm. */
+  scan?: Scan;
+}
+
 interface BookForm {
   control: BookFormControl;
+  autofill: Autofill;
   cover: CoverChoice;
   hasChanges: boolean;
   isSavedRef: RefObject<boolean>;
   saveBook: Action;
 }
 
-/** Edits `book`, or adds a book when it is undefined. */
-export function useBookForm(book: Book | undefined): BookForm {
+export function useBookForm({ book, scan }: BookFormSubject): BookForm {
   const database = useDatabase();
   const navigation = useAppNavigation();
-  const cover = useCoverChoice();
   const isSavedRef = useRef(false);
-  const [initialInput] = useState(() => createBookFormInput(book));
+  const [initialInput] = useState(() => (book ? createBookFormInput(book) : createScanInput(scan)));
   const form = useForm<BookFormInput, unknown, BookFormValues>({
     resolver: zodResolver(bookFormSchema),
     defaultValues: initialInput,
     mode: 'onTouched',
   });
+  const autofill = useAutofill(form, book, scan);
+  const coverState = autofill.coverLookup.state;
+  const cover = useCoverChoice(book, coverState.kind === 'cached' ? coverState : null);
 
-  async function addBook(values: BookFormValues): Promise<void> {
+  /** A cover lookup that has not finished by Save continues in the background. */
+  async function saveCoverLookup(transaction: Transaction, bookId: string): Promise<void> {
+    const isUnfinished = [autofill.detailsLookup.state, coverState].some(
+      ({ kind }) => kind === 'loading' || kind === 'failed',
+    );
+    if (cover.fetchedCover) await setCachedCover(transaction, bookId, cover.fetchedCover.path);
+    else if (isUnfinished) await requestCover(transaction, bookId);
+  }
+
+  async function submitNewBook(values: BookFormValues): Promise<void> {
     const fields = { ...convertToBookFields(values), ...(await cover.storeCover()) };
     const bookId = await database.runTransaction(async (transaction) => {
-      const content = createBookContent({
-        ...createRecordKeys(transaction),
-        title: values.title,
-        source: 'manual',
-        ...fields,
-      });
-      await saveRecords(transaction, [content], 'reader');
-      return content.id;
+      const id = await addBook(transaction, { ...fields, source: scan ? 'scan' : 'manual' });
+      await saveCoverLookup(transaction, id);
+      return id;
     });
     isSavedRef.current = true;
     navigation.replace('BookDetail', { bookId });
   }
 
-  async function updateBook(bookId: string, values: BookFormValues): Promise<void> {
+  async function submitChanges(bookId: string, values: BookFormValues): Promise<void> {
     const changedValues = pickChangedValues(values, form.getValues(), initialInput);
-    const fields = { ...convertToBookFields(changedValues), ...(await cover.storeCover()) };
-    if (Object.keys(fields).length > 0) {
-      await database.runTransaction(async (transaction) => {
-        // Another device may have deleted the book while the form was open.
-        await restoreBooks(transaction, [bookId]);
-        await editRecord(transaction, 'book', bookId, fields);
-      });
-    }
+    const changes = { ...convertToBookFields(changedValues), ...(await cover.storeCover()) };
+    await database.runTransaction(async (transaction) => {
+      await updateBook(transaction, bookId, changes);
+      await saveCoverLookup(transaction, bookId);
+    });
     isSavedRef.current = true;
     navigation.goBack();
   }
@@ -76,13 +87,16 @@ export function useBookForm(book: Book | undefined): BookForm {
   const saveBook = useAction(async () => {
     // The screen still takes taps during its exit transition.
     if (isSavedRef.current) return;
-    await form.handleSubmit((values) => (book ? updateBook(book.id, values) : addBook(values)))();
+    await form.handleSubmit((values) =>
+      book ? submitChanges(book.id, values) : submitNewBook(values),
+    )();
   });
 
   return {
     control: form.control,
+    autofill,
     cover,
-    hasChanges: form.formState.isDirty || cover.change.kind !== 'unchanged',
+    hasChanges: form.formState.isDirty || cover.hasChanges,
     isSavedRef,
     saveBook,
   };

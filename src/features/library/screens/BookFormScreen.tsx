@@ -11,12 +11,20 @@ import type { ScreenProps } from '@/navigation/routes';
 import { CoverField } from '../components/form/CoverField';
 import { DuplicateWarning } from '../components/form/DuplicateWarning';
 import { EditionFields } from '../components/form/EditionFields';
+import { LookupNotice } from '../components/form/LookupNotice';
 import { ReadingFields } from '../components/form/ReadingFields';
-import { useBookDetail, type BookDetail } from '../hooks/useBookDetail';
-import { useBookForm } from '../hooks/useBookForm';
+import { useBookDetail } from '../hooks/useBookDetail';
+import { useBookForm, type BookFormSubject } from '../hooks/useBookForm';
 
-function BookForm({ book }: { book?: BookDetail['book'] }): ReactElement {
-  const { control, cover, hasChanges, isSavedRef, saveBook } = useBookForm(book);
+function getTitle({ book, scan }: BookFormSubject): string {
+  if (book) return 'Edit book';
+  return scan ? 'Confirm book' : 'Add book';
+}
+
+function BookForm(subject: BookFormSubject): ReactElement {
+  const { book, scan } = subject;
+  const { control, autofill, cover, hasChanges, isSavedRef, saveBook } = useBookForm(subject);
+  const lookupNotice = <LookupNotice autofill={autofill} />;
   const footer = (
     <>
       <DuplicateWarning control={control} editedBookId={book?.id ?? null} />
@@ -25,10 +33,16 @@ function BookForm({ book }: { book?: BookDetail['book'] }): ReactElement {
   );
 
   return (
-    <Screen kind="form" title={book ? 'Edit book' : 'Add book'} footer={footer}>
+    <Screen kind="form" title={getTitle(subject)} footer={footer}>
       <Stack>
-        <CoverField control={control} cover={cover} storedCoverPath={book?.coverPath ?? null} />
-        <EditionFields control={control} />
+        {scan && lookupNotice}
+        <CoverField control={control} autofill={autofill} cover={cover} />
+        <EditionFields
+          control={control}
+          autofill={autofill}
+          coverPhrases={cover.phrases}
+          isbnNotice={!scan && lookupNotice}
+        />
         <ReadingFields control={control} />
       </Stack>
       <DiscardChangesGuard hasChanges={hasChanges} isSavedRef={isSavedRef} />
@@ -47,6 +61,6 @@ function StoredBookForm({ bookId }: { bookId: string }): ReactElement {
 }
 
 export function BookFormScreen({ route }: ScreenProps<'BookForm'>): ReactElement {
-  const { bookId } = route.params;
-  return bookId === undefined ? <BookForm /> : <StoredBookForm bookId={bookId} />;
+  const { bookId, scan } = route.params;
+  return bookId === undefined ? <BookForm scan={scan} /> : <StoredBookForm bookId={bookId} />;
 }

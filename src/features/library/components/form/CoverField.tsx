@@ -1,51 +1,99 @@
+import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
+import ImageDownloadIcon from '@hugeicons/core-free-icons/ImageDownloadIcon';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { BookCover } from '@/components/books/BookCover';
+import { PhotoCapture } from '@/components/camera/PhotoCapture';
 import { Button } from '@/components/controls/Button';
 import { Row } from '@/components/layout/Stack';
 import { resolveChipsInput } from '@/domain/chipsInput';
+import { CameraModal } from '@/features/scanner/components/CameraModal';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useServices } from '@/services/useServices';
 
+import type { Autofill } from '../../hooks/useAutofill';
 import type { BookFormControl } from '../../hooks/useBookForm';
 import type { CoverChoice } from '../../hooks/useCoverChoice';
 
-interface CoverFieldProps {
-  control: BookFormControl;
+interface CoverActionProps {
+  autofill: Autofill;
   cover: CoverChoice;
-  storedCoverPath: string | null;
 }
 
-export function CoverField({ control, cover, storedCoverPath }: CoverFieldProps): ReactElement {
+/** Removes the cover, or fetches one for a stored book whose ISBN has not been looked up. */
+function CoverAction({ autofill, cover }: CoverActionProps): ReactElement | null {
+  const hasProvider = useServices().lookupProviders.length > 0;
+  if (cover.path !== null) {
+    return (
+      <Button variant="text" icon={Delete02Icon} label="Remove cover" onPress={cover.removeCover} />
+    );
+  }
+
+  const isFetching = autofill.coverLookup.state.kind === 'loading';
+  const canFetch =
+    hasProvider && autofill.isbn13 !== null && autofill.detailsLookup.state.kind === 'idle';
+  if (!isFetching && !canFetch) return null;
+  return (
+    <Button
+      variant="text"
+      icon={ImageDownloadIcon}
+      label={isFetching ? 'Fetching the cover…' : 'Fetch the cover'}
+      isBusy={isFetching}
+      onPress={() => {
+        cover.selectAutomaticCover();
+        autofill.requestLookup();
+      }}
+    />
+  );
+}
+
+export function CoverField({
+  control,
+  autofill,
+  cover,
+}: CoverActionProps & { control: BookFormControl }): ReactElement {
   const [title, authors] = useWatch({ control, name: ['title', 'authors'] });
-  const coverPath = cover.change.kind === 'unchanged' ? storedCoverPath : null;
-  const previewUri = cover.change.kind === 'photo' ? cover.change.uri : null;
+  const camera = useDisclosure();
 
   return (
     <Row gap="lg">
       <BookCover
-        book={{ title: title.trim(), authors: resolveChipsInput(authors), coverPath }}
-        previewUri={previewUri}
-        width={76}
+        book={{ title: title.trim(), authors: resolveChipsInput(authors), coverPath: cover.path }}
+        width={88}
       />
       <View style={styles.actions}>
+        <Button
+          variant="text"
+          icon={Camera01Icon}
+          label="Photograph the cover"
+          onPress={camera.open}
+        />
         <Button
           variant="text"
           icon={Image01Icon}
           label="Choose from photos"
           onPress={cover.pickPhoto.run}
         />
-        {(previewUri ?? coverPath) !== null && (
-          <Button
-            variant="text"
-            icon={Delete02Icon}
-            label="Remove cover"
-            onPress={cover.removeCover}
-          />
-        )}
+        <CoverAction autofill={autofill} cover={cover} />
       </View>
+      <CameraModal disclosure={camera}>
+        <PhotoCapture
+          title="Photograph the cover"
+          purpose="The photo becomes the book’s cover, and its title is read on your phone."
+          instruction="Fill the frame with the front cover"
+          busyMessage="Reading the cover…"
+          alternative={{ label: 'Type instead', onPress: camera.close }}
+          onClose={camera.close}
+          onPhoto={async (uri) => {
+            await cover.applyCameraPhoto(uri);
+            camera.close();
+          }}
+        />
+      </CameraModal>
     </Row>
   );
 }

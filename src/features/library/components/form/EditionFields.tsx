@@ -1,56 +1,43 @@
-import type { ReactElement } from 'react';
-import { Controller, useController } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 
 import { ChipsField } from '@/components/fields/ChipsField';
 import { FormTextField } from '@/components/fields/FormTextField';
-import { TextField } from '@/components/fields/TextField';
 import { Row } from '@/components/layout/Stack';
-import { INVALID_ISBN_MESSAGE, parseIsbn } from '@/domain/isbn';
 
+import { IsbnField } from './IsbnField';
+import { TitleField } from './TitleField';
+import type { Autofill } from '../../hooks/useAutofill';
 import type { BookFormControl } from '../../hooks/useBookForm';
 
-const ISBN_13_DIGIT_COUNT = 13;
 // A year BC needs a minus sign, which the numeric keypad of iOS lacks.
 const YEAR_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-interface FieldsProps {
+interface EditionFieldsProps {
   control: BookFormControl;
-}
-
-function IsbnField({ control }: FieldsProps): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name: 'isbn' });
-  // A code of full length cannot become valid, so its error does not wait for the blur.
-  const isFullLengthError =
-    value.replace(/\D/g, '').length >= ISBN_13_DIGIT_COUNT && !parseIsbn(value);
-  return (
-    <TextField
-      ref={ref}
-      label="ISBN"
-      placeholder="10 or 13 digits"
-      keyboardType="numbers-and-punctuation"
-      autoCapitalize="characters"
-      autoCorrect={false}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={isFullLengthError ? INVALID_ISBN_MESSAGE : fieldState.error?.message}
-    />
-  );
+  autofill: Autofill;
+  /** Text from the photo of the cover, offered as title and author. */
+  coverPhrases: string[];
+  /** Shown under the ISBN. */
+  isbnNotice: ReactNode;
 }
 
 /** The fields that describe the book itself. */
-export function EditionFields({ control }: FieldsProps): ReactElement {
+export function EditionFields({
+  control,
+  autofill,
+  coverPhrases,
+  isbnNotice,
+}: EditionFieldsProps): ReactElement {
+  const title = useWatch({ control, name: 'title' });
+  const unusedPhrases = coverPhrases.filter((phrase) => phrase !== title);
   return (
     <>
-      <FormTextField
+      <TitleField
         control={control}
-        name="title"
-        label="Title (required)"
-        autoCapitalize="words"
+        coverPhrases={coverPhrases}
+        onSuggestion={autofill.applySuggestion}
       />
       <Controller
         control={control}
@@ -60,12 +47,14 @@ export function EditionFields({ control }: FieldsProps): ReactElement {
             label="Authors"
             itemKind="name"
             placeholder={value.items.length > 0 ? 'Add another author' : 'Add an author'}
+            suggestions={unusedPhrases}
             value={value}
             onChange={onChange}
           />
         )}
       />
       <IsbnField control={control} />
+      {isbnNotice}
       <Row gap="md" style={styles.pair}>
         <FormTextField
           control={control}

@@ -11,6 +11,8 @@ import { READING_STATUSES } from '@/domain/records';
 
 import type { BookFormControl } from '../../hooks/useBookForm';
 
+const PENDING_STATUS_HINT = 'Pending lookup. It becomes Want to read unless you choose a status.';
+
 /** The fields that describe the reader's relation to the book. */
 export function ReadingFields({ control }: { control: BookFormControl }): ReactElement {
   return (
@@ -19,7 +21,7 @@ export function ReadingFields({ control }: { control: BookFormControl }): ReactE
         control={control}
         name="status"
         render={({ field: { value, onChange } }) => (
-          <Field label="Status">
+          <Field label="Status" hint={value === 'pendingLookup' ? PENDING_STATUS_HINT : undefined}>
             <ChipGroup>
               {READING_STATUSES.map((status) => (
                 <Chip
