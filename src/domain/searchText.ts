@@ -1,7 +1,8 @@
 import { foldText } from './text';
 
-/** Terms past this count are ignored, which bounds the cost of a pasted page. */
-const MAX_QUERY_TERM_COUNT = 32;
+// The rest of a longer query is ignored, which bounds the cost of a pasted page.
+export const MAX_QUERY_LENGTH = 500;
+export const MAX_QUERY_TERM_COUNT = 32;
 
 // Thai, Lao, Myanmar, Khmer, kana and Han put no spaces between words, so each letter is a token
 // and a word is found as a phrase.
@@ -16,21 +17,29 @@ const TOKEN_PATTERN = new RegExp(`${SPACED_TOKEN}|${UNSPACED_TOKEN}`, 'gu');
 const NEEDS_UNICODE_PATTERN = /[^\t\n\r -~\u2010-\u2029]/;
 const ASCII_TOKEN_PATTERN = /[a-z0-9]+/g;
 
-const QUERY_TERM_PATTERN = /["“„]([^"“”]*)["”“]?|[^\s"“”„]+/g;
+const QUERY_TERM_PATTERN = /["“„«]([^"“”»]*)(["”“»])?|[^\s"“”„«»]+/g;
 
-/** Consecutive tokens to find. The last one matches as a prefix. */
-export type SearchTerm = string[];
+/** Consecutive tokens to find. */
+export interface SearchTerm {
+  tokens: string[];
+  /** True when the last token also matches the start of a longer word. */
+  isPrefix: boolean;
+}
 
-/** UTF-16 offsets into the original text; `end` is exclusive. */
+/** UTF-16 offsets into a text; `end` is exclusive. */
 export interface TextRange {
   start: number;
   end: number;
 }
 
-export function tokenizeSearchText(text: string): string[] {
-  const foldedText = foldText(text);
+/** `foldedText` is a result of foldText. */
+export function tokenizeFoldedText(foldedText: string): string[] {
   const pattern = NEEDS_UNICODE_PATTERN.test(foldedText) ? TOKEN_PATTERN : ASCII_TOKEN_PATTERN;
   return foldedText.match(pattern) ?? [];
+}
+
+export function tokenizeSearchText(text: string): string[] {
+  return tokenizeFoldedText(foldText(text));
 }
 
 /** The form in which the search index stores `text`. */
@@ -38,51 +47,13 @@ export function normalizeSearchText(text: string): string {
   return tokenizeSearchText(text).join(' ');
 }
 
-/** Splits `query` at whitespace; words in double quotation marks form one term. */
+/** Splits `query` at whitespace into prefixes. Text between quotation marks is one exact term. */
 export function parseSearchQuery(query: string): SearchTerm[] {
-  return Array.from(query.matchAll(QUERY_TERM_PATTERN), ([word, phrase]) =>
-    tokenizeSearchText(phrase ?? word),
-  )
-    .filter((term) => term.length > 0)
+  const matches = query.slice(0, MAX_QUERY_LENGTH).matchAll(QUERY_TERM_PATTERN);
+  return Array.from(matches, ([word, phrase, closingMark]) => ({
+    tokens: tokenizeSearchText(phrase ?? word),
+    isPrefix: closingMark === undefined,
+  }))
+    .filter((term) => term.tokens.length > 0)
     .slice(0, MAX_QUERY_TERM_COUNT);
-}
-
-interface LocatedToken extends TextRange {
-  value: string;
-}
-
-function locateTokens(text: string): LocatedToken[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN)).flatMap((match) =>
-    tokenizeSearchText(match[0]).map((value) => ({
-      value,
-      start: match.index,
-      end: match.index + match[0].length,
-    })),
-  );
-}
-
-function isTermAtIndex(term: SearchTerm, tokens: LocatedToken[], startIndex: number): boolean {
-  return term.every((expectedValue, offset) => {
-    const value = tokens[startIndex + offset]?.value ?? '';
-    return offset === term.length - 1 ? value.startsWith(expectedValue) : value === expectedValue;
-  });
-}
-
-/** Returns the whole words of `text` that match `terms`, in order and without overlaps. */
-export function findMatchRanges(text: string, terms: SearchTerm[]): TextRange[] {
-  const tokens = locateTokens(text);
-  const ranges: TextRange[] = [];
-  tokens.forEach((token, index) => {
-    for (const term of terms) {
-      if (!isTermAtIndex(term, tokens, index)) continue;
-      const end = tokens[index + term.length - 1]?.end ?? token.end;
-      const previousRange = ranges.at(-1);
-      if (previousRange && token.start <= previousRange.end) {
-        previousRange.end = Math.max(previousRange.end, end);
-      } else {
-        ranges.push({ start: token.start, end });
-      }
-    }
-  });
-  return ranges;
 }

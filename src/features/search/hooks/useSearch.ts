@@ -1,0 +1,61 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useRecentSearches } from './useRecentSearches';
+import type { RecentSearch, SearchMode } from '../recentSearches';
+import { useIsThematicAvailable } from '../thematic/hooks/useThematicEngine';
+
+/** What the Search tab shows under its field. SearchContent has one case for each kind. */
+export type SearchView = { kind: 'idle' } | { kind: SearchMode; query: string };
+
+export interface Search {
+  text: string;
+  setText: (text: string) => void;
+  mode: SearchMode;
+  setMode: (mode: SearchMode) => void;
+  view: SearchView;
+  isThematicAvailable: boolean;
+  /** True from the field's first focus until the reader leaves the screen. */
+  hasFocusedField: boolean;
+  markFieldFocused: () => void;
+  saveSearch: () => void;
+  repeatSearch: (search: RecentSearch) => void;
+}
+
+function selectView(query: string, mode: SearchMode): SearchView {
+  return query === '' ? { kind: 'idle' } : { kind: mode, query };
+}
+
+export function useSearch(): Search {
+  const [text, setText] = useState('');
+  const [selectedMode, setMode] = useState<SearchMode>('keyword');
+  const [hasFocusedField, setHasFocusedField] = useState(false);
+  const { addSearch } = useRecentSearches();
+  const isThematicAvailable = useIsThematicAvailable();
+  const mode = isThematicAvailable ? selectedMode : 'keyword';
+  // The field shows each keystroke before the results render.
+  const query = useDeferredValue(text.trim());
+
+  useFocusEffect(useCallback(() => () => setHasFocusedField(false), []));
+
+  function repeatSearch(search: RecentSearch): void {
+    setText(search.query);
+    setMode(search.mode);
+    addSearch(search);
+    Keyboard.dismiss();
+  }
+
+  return {
+    text,
+    setText,
+    mode,
+    setMode,
+    view: selectView(query, mode),
+    isThematicAvailable,
+    hasFocusedField,
+    markFieldFocused: () => setHasFocusedField(true),
+    saveSearch: () => addSearch({ query: text, mode }),
+    repeatSearch,
+  };
+}
