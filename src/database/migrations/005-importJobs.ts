@@ -11,8 +11,26 @@ CREATE TABLE importJobs (
   notes INTEGER NOT NULL,
   errors INTEGER NOT NULL,
   at INTEGER NOT NULL,
-  undoneAt INTEGER,
-  undoLog TEXT
+  undoneAt INTEGER
+);
+
+-- The values that each job gave to each book.
+CREATE TABLE importedFields (
+  bookId TEXT NOT NULL,
+  jobId TEXT NOT NULL,
+  fields TEXT NOT NULL
+);
+CREATE INDEX importedFields_bookId ON importedFields (bookId);
+CREATE INDEX importedFields_jobId ON importedFields (jobId);
+
+CREATE TRIGGER books_purgeImportedFields AFTER UPDATE OF purged ON books WHEN new.purged = 1 BEGIN
+  DELETE FROM importedFields WHERE bookId = new.id;
+END;
+
+-- The notes and quotes that an import replaced with a later version.
+CREATE TABLE importReplacements (
+  replacedId TEXT NOT NULL,
+  replacementId TEXT NOT NULL
 );
 
 CREATE INDEX books_importJobId ON books (importJobId) WHERE importJobId IS NOT NULL;

@@ -1,0 +1,49 @@
+import { createBookIdentity } from '@/domain/duplicates';
+import { normalizeLabels } from '@/domain/labels';
+
+import { createBookIndex } from '../bookIndex';
+import type { BookDetails, ParsedBook } from './ParsedFile';
+
+/** Collects the distinct books of one file, in file order. */
+interface BookCollector {
+  books: ParsedBook[];
+  /** Returns the new book, or the earlier one that `details` duplicates. */
+  addBook(rowNumber: number, details: BookDetails): ParsedBook;
+}
+
+/** The first row keeps the fields that identify the book; the later one fills its other gaps. */
+function mergeDetails(first: BookDetails, later: BookDetails): BookDetails {
+  return {
+    ...first,
+    year: first.year ?? later.year,
+    publisher: first.publisher ?? later.publisher,
+    pages: first.pages ?? later.pages,
+    // Readers shelve a book as wanted, then read another edition of it.
+    status: first.status === 'want' ? (later.status ?? 'want') : (first.status ?? later.status),
+    rating: first.rating ?? later.rating,
+    finishedAt: first.finishedAt ?? later.finishedAt,
+    createdAt: first.createdAt ?? later.createdAt,
+    tags: normalizeLabels([...first.tags, ...later.tags]),
+    themes: normalizeLabels([...first.themes, ...later.themes]),
+  };
+}
+
+export function createBookCollector(): BookCollector {
+  const books: ParsedBook[] = [];
+  const index = createBookIndex<ParsedBook>();
+
+  function addBook(rowNumber: number, details: BookDetails): ParsedBook {
+    const identity = createBookIdentity(details);
+    const [earlierBook] = index.findBooks(identity);
+    if (earlierBook) {
+      earlierBook.details = mergeDetails(earlierBook.details, details);
+      return earlierBook;
+    }
+    const book: ParsedBook = { rowNumber, details, annotations: [] };
+    books.push(book);
+    index.addBook(identity, book);
+    return book;
+  }
+
+  return { books, addBook };
+}

@@ -1,0 +1,92 @@
+import type { ImportIssue, IssueReason } from '../../importIssues';
+import { processItems, type ImportTask } from '../../ImportTask';
+import { createBookCollector } from '../bookCollector';
+import type { BookDetails, ParsedBook, ParsedFile } from '../ParsedFile';
+import { hasUnreadableCharacters } from '../values/text';
+import { isLimitMessage, listLimitMessages, removeLimitMessage } from './clippingLimit';
+import { collapseVersions } from './collapseVersions';
+import { parseEntry, splitEntries, type ClippingEntry } from './entries';
+import { parseHeaderLine } from './headerLine';
+
+function createBookDetails({ headerLine, metadata }: ClippingEntry): BookDetails {
+  return {
+    ...parseHeaderLine(headerLine),
+    isbn13: null,
+    year: null,
+    publisher: null,
+    pages: null,
+    status: null,
+    rating: null,
+    tags: [],
+    themes: [],
+    finishedAt: null,
+    createdAt: metadata.createdAt,
+  };
+}
+
+function findSkipReason(entry: ClippingEntry): IssueReason | null {
+  if (entry.metadata.kind === 'bookmark') return 'bookmarks';
+  if (entry.metadata.kind === 'article') return 'articleClips';
+  if (entry.text === '') return 'empty';
+  return isLimitMessage(entry) ? 'limit' : null;
+}
+
+/** Creates a book only for entries that are kept. Appends to `issues`. */
+async function groupEntriesByBook(
+  entries: readonly ClippingEntry[],
+  issues: ImportIssue[],
+  task: ImportTask,
+): Promise<ParsedBook[]> {
+  const limitMessages = listLimitMessages(entries);
+  const collector = createBookCollector();
+  const detailsByHeader = new Map<string, BookDetails>();
+  const booksByDetails = new Map<BookDetails, ParsedBook>();
+
+  await processItems(entries, task, (entry) => {
+    const { lineNumber: rowNumber, headerLine } = entry;
+    const { kind, position, createdAt } = entry.metadata;
+    const details = detailsByHeader.get(headerLine) ?? createBookDetails(entry);
+    detailsByHeader.set(headerLine, details);
+    const reportIssue = (reason: IssueReason): void => {
+      issues.push({ reason, rowNumber, subject: details.title });
+    };
+
+    const skipReason = findSkipReason(entry);
+    if (skipReason) return reportIssue(skipReason);
+
+    const type = kind === 'note' ? 'note' : 'quote';
+    const text = type === 'note' ? entry.text : removeLimitMessage(entry.text, limitMessages);
+    if (text !== entry.text) reportIssue('truncatedHighlight');
+    if (createdAt === null) reportIssue('unreadableDate');
+    if ([headerLine, text].some(hasUnreadableCharacters)) reportIssue('unreadableCharacters');
+
+    const book = booksByDetails.get(details) ?? collector.addBook(rowNumber, details);
+    booksByDetails.set(details, book);
+    book.annotations.push({ type, rowNumber, text, position, createdAt, earlierVersions: [] });
+  });
+  return collector.books;
+}
+
+/** `text` has LF line ends. */
+export async function parseClippings(text: string, task: ImportTask): Promise<ParsedFile> {
+  const issues: ImportIssue[] = [];
+  const entries: ClippingEntry[] = [];
+  const allEntryLines = splitEntries(text);
+  await processItems(allEntryLines, task, (entryLines) => {
+    const entry = parseEntry(entryLines);
+    const { lineNumber: rowNumber, lines } = entryLines;
+    if (entry) entries.push(entry);
+    else issues.push({ reason: 'malformedEntry', rowNumber, subject: lines[0] ?? '' });
+  });
+  const books = await groupEntriesByBook(entries, issues, task);
+
+  return {
+    source: 'clippings',
+    rowUnit: 'Line',
+    entryCount: allEntryLines.length,
+    books: books.map((book) => collapseVersions(book, issues)),
+    issues,
+    ambiguousDate: null,
+    ignoredColumns: [],
+  };
+}

@@ -1,0 +1,110 @@
+import type { ImportIssue, IssueReason } from '../../importIssues';
+import { mapBatches, processItems, type ImportTask } from '../../ImportTask';
+import type { CellReader, TableSource } from '../../sources/TableSource';
+import { createBookCollector } from '../bookCollector';
+import { NO_POSITION } from '../clippings/position';
+import type { ParsedFile, ParseOptions } from '../ParsedFile';
+import { detectDateOrder } from '../values/dates';
+import { cleanLine } from '../values/text';
+import { mapRow } from './mapRow';
+import { createColumnKey, type Table, type TableRow } from './Table';
+
+/** A row without a title is identified to the reader by its first cells. */
+const SUBJECT_CELL_COUNT = 2;
+
+interface ColumnLookup {
+  /** Returns -1 for a column that the table does not have. */
+  findColumnIndex(column: string): number;
+  createCellReader(row: TableRow): CellReader;
+  /** The columns that nothing has looked up so far. */
+  listUnreadColumns(): string[];
+}
+
+function createColumnLookup({ columnNames }: Table): ColumnLookup {
+  const columnKeys = columnNames.map(createColumnKey);
+  const indexesByColumn = new Map<string, number>();
+
+  function findColumnIndex(column: string): number {
+    const index = indexesByColumn.get(column) ?? columnKeys.indexOf(createColumnKey(column));
+    indexesByColumn.set(column, index);
+    return index;
+  }
+
+  return {
+    findColumnIndex,
+    createCellReader:
+      ({ cells }) =>
+      (...columns) =>
+        columns.map((column) => cells[findColumnIndex(column)]?.trim()).find(Boolean) ?? '',
+    listUnreadColumns() {
+      const readIndexes = new Set(indexesByColumn.values());
+      return columnNames.filter((name, index) => name.trim() !== '' && !readIndexes.has(index));
+    },
+  };
+}
+
+/** Spreadsheets drop and add empty cells at the end of a row, so only the others count. */
+function isMisaligned({ cells }: TableRow, minCellCount: number, columnCount: number): boolean {
+  return cells.length < minCellCount || cells.slice(columnCount).some((cell) => cell.trim() !== '');
+}
+
+export async function parseTable(
+  table: Table,
+  source: TableSource,
+  options: ParseOptions,
+  task: ImportTask,
+): Promise<ParsedFile> {
+  const { findColumnIndex, createCellReader, listUnreadColumns } = createColumnLookup(table);
+  const { dateAdded, dateRead = [], alwaysFilled = 'title' } = source.columns;
+  const minCellCount = findColumnIndex(alwaysFilled) + 1;
+  const dateTexts = await mapBatches(table.rows, task, (rows) =>
+    rows
+      .map(createCellReader)
+      .flatMap((readCell) => [readCell(...dateAdded), readCell(...dateRead)]),
+  );
+  const { order, ambiguousDate } = detectDateOrder(dateTexts);
+  const dateOrder = order ?? options.dateOrder ?? 'dayFirst';
+  const collector = createBookCollector();
+  const issues: ImportIssue[] = [];
+
+  await processItems(table.rows, task, (row) => {
+    const { rowNumber } = row;
+    const readCell = createCellReader(row);
+    const title = row.defect ? '' : cleanLine(readCell('title'));
+    const reportIssue = (reason: IssueReason, detail?: string): void => {
+      const subject = title || row.cells.filter(Boolean).slice(0, SUBJECT_CELL_COUNT).join(', ');
+      issues.push({ reason, rowNumber, subject, detail });
+    };
+
+    if (row.defect) return reportIssue(row.defect);
+    if (title === '') return reportIssue('missingTitle');
+    if (isMisaligned(row, minCellCount, table.columnNames.length))
+      return reportIssue('columnCount');
+
+    const { details, noteTexts } = mapRow(readCell, source, dateOrder, reportIssue);
+    const { rowNumber: firstRowNumber, annotations } = collector.addBook(rowNumber, details);
+    if (firstRowNumber !== rowNumber) reportIssue('duplicateRow');
+    for (const text of noteTexts) {
+      if (annotations.some((note) => note.text === text)) continue;
+      annotations.push({
+        type: 'note',
+        rowNumber,
+        text,
+        position: NO_POSITION,
+        createdAt: details.finishedAt ?? details.createdAt,
+        earlierVersions: [],
+      });
+    }
+  });
+
+  const isRecognized = source.signatureColumns.some((column) => findColumnIndex(column) !== -1);
+  return {
+    source: source.type,
+    rowUnit: table.rowUnit,
+    entryCount: table.rows.length,
+    books: collector.books,
+    issues,
+    ambiguousDate,
+    ignoredColumns: isRecognized ? [] : listUnreadColumns(),
+  };
+}

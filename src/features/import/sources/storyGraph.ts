@@ -1,0 +1,31 @@
+import type { ReadingStatus } from '@/domain/records';
+
+import { splitNameList } from '../parse/values/names';
+import { splitList } from '../parse/values/text';
+import { findShelfStatus } from './shelfStatus';
+import type { CellReader, TableSource } from './TableSource';
+
+function readStatus(readCell: CellReader): ReadingStatus | null {
+  const status = readCell('read status');
+  return status.toLowerCase() === 'paused' ? 'reading' : findShelfStatus(status);
+}
+
+export const STORY_GRAPH: TableSource = {
+  type: 'storygraph',
+  signatureColumns: ['read status', 'isbn/uid', 'star rating'],
+  columns: {
+    rating: ['star rating'],
+    dateAdded: ['date added'],
+    dateRead: ['last date read'],
+    themes: ['moods'],
+    notes: ['review'],
+    alwaysFilled: 'owned?',
+  },
+  readAuthors: (readCell) => splitNameList(readCell('authors', 'author')),
+  readIsbnCandidates: (readCell) => [readCell('isbn/uid', 'isbn')],
+  readStatus,
+  readTags(readCell) {
+    const tags = splitList(readCell('tags'));
+    return readStatus(readCell) ? tags : [...tags, readCell('read status')];
+  },
+};
