@@ -12,6 +12,7 @@ import { AnnotationDetailScreen } from '@/features/annotations/screens/Annotatio
 import { AnnotationEditorScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
 import { QuoteScanScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
 import { QuoteBookPickerScreen } from '@/features/annotations/screens/QuoteBookPickerScreen';
+import { ImportScreen } from '@/features/import/screens/ImportScreen';
 import { BookDetailScreen } from '@/features/library/screens/BookDetailScreen';
 import { BookFormScreen } from '@/features/library/screens/BookFormScreen';
 import { CrossRefEditorScreen } from '@/features/library/screens/CrossRefEditorScreen';
@@ -19,6 +20,7 @@ import { CrossRefPickerScreen } from '@/features/library/screens/CrossRefPickerS
 import { ResearchLinkEditorScreen } from '@/features/research/screens/ResearchLinkEditorScreen';
 import { ResearchLinkPresetsScreen } from '@/features/research/screens/ResearchLinkPresetsScreen';
 import { ResearchLinksScreen } from '@/features/research/screens/ResearchLinksScreen';
+import { ScanIsbnScreen } from '@/features/scanner/screens/ScanIsbnScreen';
 import { AllMatchesScreen } from '@/features/search/screens/AllMatchesScreen';
 import { BookSearchScreen } from '@/features/search/screens/BookSearchScreen';
 import { PassagesScreen } from '@/features/search/screens/PassagesScreen';
@@ -81,6 +83,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="BookSearch" component={BookSearchScreen} />
         <Stack.Screen name="QuoteScan" component={QuoteScanScreen} />
         <Stack.Screen name="QuoteBookPicker" component={QuoteBookPickerScreen} />
+        <Stack.Screen name="ScanIsbn" component={ScanIsbnScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import type { IconSource } from '@/components/Icon';
 import { LibraryScreen } from '@/features/library/screens/LibraryScreen';
 import { RecommendationsScreen } from '@/features/recommendations/screens/RecommendationsScreen';
+import { useBackgroundLookups } from '@/features/scanner/hooks/useBackgroundLookups';
 import { SearchScreen } from '@/features/search/screens/SearchScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 
@@ -24,6 +25,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
 };
 
 export function TabNavigator(): ReactElement {
+  useBackgroundLookups();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

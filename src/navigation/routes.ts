@@ -16,7 +16,6 @@ export type RootStackParamList = {
   BookDetail: { bookId: string };
   /** Edits the book with bookId, confirms a scan that is not stored yet, or adds a book. */
   BookForm: { bookId?: string; scan?: { isbn13: string; result: LookupResult } };
-  ScanIsbn: undefined;
   CrossRefPicker: { bookId: string };
   AnnotationDetail: { type: AnnotationType; annotationId: string };
   /** Edits the note or quote with annotationId, or adds one to the book. */
@@ -41,6 +40,8 @@ export type RootStackParamList = {
   BookSearch: { bookId: string };
   QuoteScan: { bookId: string };
   QuoteBookPicker: undefined;
+  ScanIsbn: undefined;
+  Import: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

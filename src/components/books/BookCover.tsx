@@ -23,15 +23,12 @@ export function useCoverUri({ coverPath }: CoverSubject): string | null {
 interface BookCoverProps {
   book: CoverSubject;
   width: number;
-  /** An image that is not in app storage yet; it replaces book.coverPath. */
-  previewUri?: string | null;
 }
 
 /** Shows the generated cover when the book has no image or its image fails to load. */
-export function BookCover({ book, width, previewUri }: BookCoverProps): ReactElement {
+export function BookCover({ book, width }: BookCoverProps): ReactElement {
   const styles = useStyles();
-  const storedUri = useCoverUri(book);
-  const uri = previewUri ?? storedUri;
+  const uri = useCoverUri(book);
   // A cover can sync after its book, so a failed image is tried again at each new revision.
   const loadKey = `${uri}#${useStore(coverRevisionStore)}`;
   const [failedLoadKey, setFailedLoadKey] = useState<string | null>(null);

@@ -9,6 +9,7 @@ import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { formatDate, formatNumber, joinDetails } from '@/domain/formatting';
 import { ResearchRow } from '@/features/research/components/ResearchRow';
+import { PendingLookupCard } from '@/features/scanner/components/PendingLookupCard';
 import { SPACING } from '@/themes/tokens';
 
 import { BookHero } from './BookHero';
@@ -79,6 +80,7 @@ export function DetailOverview({
   return (
     <Stack style={styles.overview}>
       <BookHero book={book} />
+      <PendingLookupCard book={book} />
       <BookLabels book={book} />
       {facts !== '' && (
         <Text variant="caption" color="onSurfaceVariant" selectable>

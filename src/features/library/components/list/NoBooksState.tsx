@@ -1,3 +1,5 @@
+import BarcodeScanIcon from '@hugeicons/core-free-icons/BarcodeScanIcon';
+import FileImportIcon from '@hugeicons/core-free-icons/FileImportIcon';
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import type { ReactElement } from 'react';
 
@@ -13,11 +15,18 @@ export function NoBooksState(): ReactElement {
       title="No books yet"
       message="Add a book, then keep the notes and quotes you want to remember."
     >
+      <Button icon={BarcodeScanIcon} label="Scan" onPress={() => navigation.navigate('ScanIsbn')} />
       <Button
         variant="outlined"
         icon={PencilEdit02Icon}
         label="Add manually"
         onPress={() => navigation.navigate('BookForm', {})}
+      />
+      <Button
+        variant="outlined"
+        icon={FileImportIcon}
+        label="Import"
+        onPress={() => navigation.navigate('Import')}
       />
     </EmptyState>
   );
