@@ -1,0 +1,63 @@
+import {
+  countDeletedWithBook,
+  getCoverPath,
+  listDeletedEntryKeys,
+  type RecordKey,
+} from '@/database/deletedRecordRepository';
+import { getRecord, getRecords } from '@/database/readRecords';
+import type { PageRange } from '@/database/sql';
+import type { Book, LibraryRecord } from '@/domain/records';
+import type { SqlReader } from '@/services/SqlDatabase';
+
+/** A deleted book, or one in the library whose contents are still deleted. */
+export interface BookEntry {
+  kind: 'book';
+  record: Book;
+  coverPath: string | null;
+  noteCount: number;
+  quoteCount: number;
+}
+
+/** Any other record that is deleted, or whose book is. */
+export interface TextEntry {
+  kind: 'text';
+  record: Exclude<LibraryRecord, Book>;
+  /** The books that `record` refers to, tombstones included. */
+  books: Book[];
+}
+
+export type DeletedEntry = BookEntry | TextEntry;
+
+export function formatRecordKey({ type, id }: RecordKey): string {
+  return `${type}/${id}`;
+}
+
+function listBookIds(record: TextEntry['record']): string[] {
+  if (record.type === 'researchLink') return [];
+  return record.type === 'crossRef' ? [record.fromBookId, record.toBookId] : [record.bookId];
+}
+
+async function createEntry(reader: SqlReader, record: LibraryRecord): Promise<DeletedEntry> {
+  if (record.type !== 'book') {
+    return { kind: 'text', record, books: await getRecords(reader, 'book', listBookIds(record)) };
+  }
+  return {
+    kind: 'book',
+    record,
+    coverPath: await getCoverPath(reader, record.id),
+    noteCount: await countDeletedWithBook(reader, 'note', record.id),
+    quoteCount: await countDeletedWithBook(reader, 'quote', record.id),
+  };
+}
+
+export async function listDeletedEntries(
+  reader: SqlReader,
+  page?: PageRange,
+): Promise<DeletedEntry[]> {
+  const entries: DeletedEntry[] = [];
+  for (const { type, id } of await listDeletedEntryKeys(reader, page)) {
+    const record = await getRecord(reader, type, id);
+    if (record) entries.push(await createEntry(reader, record));
+  }
+  return entries;
+}

@@ -1,0 +1,121 @@
+import {
+  formatAuthors,
+  formatBookTitle,
+  formatCount,
+  formatDate,
+  formatList,
+  joinDetails,
+} from '@/domain/formatting';
+import type { DeletionReason, LibraryRecord } from '@/domain/records';
+
+import type { BookEntry, DeletedEntry, TextEntry } from './deletedEntries';
+import { RECOVERY_BOOK_TITLE } from './restoreEntry';
+
+const TYPE_NOUNS = {
+  note: 'Note',
+  quote: 'Quote',
+  crossRef: 'Cross-reference',
+  researchLink: 'Research link',
+};
+
+const REASONS: Record<Exclude<DeletionReason, 'user'>, string> = {
+  cascade: 'Deleted with its book',
+  importUndo: 'Import undone',
+  merge: 'Duplicate',
+  conflict: 'Replaced by a later change',
+};
+
+export interface EntryDescription {
+  noun: string;
+  /** Why the entry is in Recently deleted. */
+  reason: string;
+  /** The title of a book, or the text of anything else. */
+  text: string;
+  details: string;
+  /** What Restore does, when that is more than bringing the entry back. */
+  restoreHint: string | null;
+  /** Completes "… will be removed". */
+  purgeSubject: string;
+}
+
+function formatReason({ deletionReason, updatedAt }: LibraryRecord): string {
+  if (deletionReason === null) return 'Its book was deleted';
+  return deletionReason === 'user' ? `Deleted ${formatDate(updatedAt)}` : REASONS[deletionReason];
+}
+
+function formatContents({ noteCount, quoteCount }: BookEntry): string {
+  const notes = noteCount > 0 ? [formatCount(noteCount, 'note')] : [];
+  const quotes = quoteCount > 0 ? [formatCount(quoteCount, 'quote')] : [];
+  return formatList([...notes, ...quotes]);
+}
+
+function describeBookEntry(entry: BookEntry): EntryDescription {
+  const { record: book } = entry;
+  const text = formatBookTitle(book);
+  const authors = formatAuthors(book.authors);
+  const contents = formatContents(entry);
+
+  if (!book.deleted) {
+    return {
+      noun: 'Notes and quotes',
+      reason: 'Deleted with their book',
+      text,
+      details: contents,
+      restoreHint: 'The book was kept because it was edited on another device.',
+      purgeSubject: contents,
+    };
+  }
+  if (book.deletionReason === 'conflict') {
+    return {
+      noun: 'Book details',
+      reason: formatReason(book),
+      text,
+      details: joinDetails([authors, book.publisher, [...book.tags, ...book.themes].join(', ')]),
+      restoreHint: 'Restoring puts this title, authors, tags and themes back on the book.',
+      purgeSubject: 'These details',
+    };
+  }
+  return {
+    noun: 'Book',
+    reason: formatReason(book),
+    text,
+    details: joinDetails([authors, contents]),
+    restoreHint: contents ? `Restoring also brings back ${contents}.` : null,
+    purgeSubject: contents ? `This book, with ${contents},` : 'This book',
+  };
+}
+
+function formatTextRestoreHint({ record, books }: TextEntry): string | null {
+  if (books.some((book) => book.purged)) {
+    return `Its book was deleted forever, so restoring puts it in “${RECOVERY_BOOK_TITLE}”.`;
+  }
+  if (books.some((book) => book.deleted && book.mergedIntoId === null)) {
+    return 'Restoring also brings back its book.';
+  }
+  return record.deletionReason === 'conflict'
+    ? 'This was changed on two devices. Restoring keeps both versions.'
+    : null;
+}
+
+function getEntryText({ record }: TextEntry): string {
+  if (record.type === 'researchLink') return record.name;
+  return record.type === 'crossRef' ? (record.comment ?? '') : record.text;
+}
+
+function describeTextEntry(entry: TextEntry): EntryDescription {
+  const { record, books } = entry;
+  const noun = TYPE_NOUNS[record.type];
+  const titles = books.filter((book) => !book.purged).map(formatBookTitle);
+  return {
+    noun,
+    reason: formatReason(record),
+    text: getEntryText(entry),
+    details: record.type === 'researchLink' ? record.template : formatList(titles),
+    restoreHint: formatTextRestoreHint(entry),
+    purgeSubject: `This ${noun.toLowerCase()}`,
+  };
+}
+
+export function describeEntry(entry: DeletedEntry): EntryDescription {
+  return entry.kind === 'book' ? describeBookEntry(entry) : describeTextEntry(entry);
+}

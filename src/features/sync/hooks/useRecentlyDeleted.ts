@@ -1,0 +1,81 @@
+import { useState } from 'react';
+
+import { listDeletedEntryKeys, type RecordKey } from '@/database/deletedRecordRepository';
+import { formatCount } from '@/domain/formatting';
+import { useAction, type Action } from '@/hooks/useAction';
+import { useDatabase } from '@/hooks/useDatabase';
+import { useDisclosure, type Disclosure } from '@/hooks/useDisclosure';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+import { useWriteAction } from '@/hooks/useWriteAction';
+import { showToast } from '@/stores/toasts';
+
+import { listDeletedEntries, type DeletedEntry } from '../deleted/deletedEntries';
+import { describeEntry } from '../deleted/describeEntry';
+import { purgeEntries } from '../deleted/purgeEntries';
+import { restoreEntry } from '../deleted/restoreEntry';
+
+/** The keys are fixed when the dialog opens, so an entry that arrives afterwards is not purged. */
+interface PurgeRequest {
+  keys: RecordKey[];
+  subject: string;
+}
+
+interface RecentlyDeleted {
+  entries: PagedQuery<DeletedEntry>;
+  /** Stays set while the sheet closes. */
+  selectedEntry: DeletedEntry | null;
+  entrySheet: Disclosure;
+  purgeDialog: Disclosure;
+  purgeSubject: string;
+  selectEntry: (entry: DeletedEntry) => void;
+  restore: Action<[entry: DeletedEntry]>;
+  requestPurge: (entry: DeletedEntry) => void;
+  requestPurgeAll: Action;
+  confirmPurge: Action;
+}
+
+export function useRecentlyDeleted(): RecentlyDeleted {
+  const database = useDatabase();
+  const entries = usePagedQuery(['deletedEntries'], listDeletedEntries);
+  const entrySheet = useDisclosure();
+  const purgeDialog = useDisclosure();
+  const [selectedEntry, setSelectedEntry] = useState<DeletedEntry | null>(null);
+  const [purgeRequest, setPurgeRequest] = useState<PurgeRequest>({ keys: [], subject: '' });
+
+  function openPurgeDialog(keys: RecordKey[], subject: string): void {
+    setPurgeRequest({ keys, subject });
+    purgeDialog.open();
+  }
+
+  const restore = useWriteAction(
+    async (transaction, entry: DeletedEntry) => {
+      await restoreEntry(transaction, entry.record);
+      return describeEntry(entry).noun;
+    },
+    (noun) => showToast({ message: `${noun} restored` }),
+  );
+  const requestPurgeAll = useAction(async () => {
+    const keys = await listDeletedEntryKeys(database);
+    openPurgeDialog(keys, formatCount(keys.length, 'item'));
+  });
+  const confirmPurge = useWriteAction(
+    (transaction) => purgeEntries(transaction, purgeRequest.keys),
+    () => showToast({ message: 'Deleted forever' }),
+  );
+
+  return {
+    entries,
+    selectedEntry,
+    entrySheet,
+    purgeDialog,
+    purgeSubject: purgeRequest.subject,
+    restore,
+    requestPurgeAll,
+    confirmPurge,
+    requestPurge: (entry) => openPurgeDialog([entry.record], describeEntry(entry).purgeSubject),
+    selectEntry(entry) {
+      setSelectedEntry(entry);
+      entrySheet.open();
+    },
+  };
+}
