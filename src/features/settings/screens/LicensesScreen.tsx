@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { Divider } from 'react-native-paper';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { SearchField } from '@/components/fields/SearchField';
+import { ListRow } from '@/components/layout/ListRow';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { joinDetails } from '@/domain/formatting';
+import { foldText } from '@/domain/text';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { getPackageId, loadLicenseIndex } from '../licenseIndex';
+
+function RowDivider(): ReactElement {
+  return <Divider bold />;
+}
+
+export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactElement {
+  const [query, setQuery] = useState('');
+  const foldedQuery = foldText(query.trim());
+  const packages = loadLicenseIndex().packages.filter(({ name }) => name.includes(foldedQuery));
+
+  return (
+    <Screen
+      title="Licences"
+      isScrollable={false}
+      toolbar={
+        <SearchField
+          label="Search licences"
+          placeholder="Name"
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
+    >
+      <ScreenList
+        data={packages}
+        keyExtractor={getPackageId}
+        ItemSeparatorComponent={RowDivider}
+        ListEmptyComponent={
+          <EmptyState illustration="search" title="No matches" message="Try part of the name." />
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            caption={joinDetails([item.version, item.license])}
+            onPress={() => navigation.navigate('LicenseText', { packageId: getPackageId(item) })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
