@@ -27,14 +27,15 @@ interface TokenSources {
 }
 
 // How much of each direction is added to a token's own unit direction.
+const DEFINITION_FACTOR = 0.2;
 const SYNONYM_FACTOR = 0.35;
 const NARROWER_TERM_FACTOR = 0.6;
-const STEM_FACTOR = 0.5;
+const STEM_FACTOR = 1;
 
 const GLOSS_SMOOTHING = 1e-3;
 const TOKEN_SMOOTHING = 5e-4;
 /** Training gives longer vectors to words that say more about their passage. */
-const NORM_EXPONENT = 1.5;
+const NORM_EXPONENT = 2;
 const NOUN_BONUS = 0.7;
 const ABSTRACT_NOUN_BONUS = 0.6;
 /** Tokens outside WordNet are mostly names of characters, and function words. */
@@ -50,7 +51,7 @@ function memoizeBySynset(compute: (synset: Synset) => Float32Array): typeof comp
   };
 }
 
-/** Returns each token's offset towards its synonyms, and towards the terms that it covers. */
+/** Returns each token's offset towards its definitions, its synonyms and the terms that it covers. */
 function computeWordNetOffsets(
   directions: Matrix,
   { wordNet, lexicon, frequencies }: TokenSources,
@@ -80,9 +81,13 @@ function computeWordNetOffsets(
   };
 
   return lexicon.senses.map((senses) => {
+    const definitions = normalizeVector(
+      sumVectors(senses, ({ synset }) => embedDefinition(synset), getSenseWeight),
+    );
     const synonyms = normalizeVector(sumVectors(senses, embedSynonyms, getSenseWeight));
     const narrowerTerms = normalizeVector(sumVectors(senses, embedNarrowerTerms, getSenseWeight));
-    const offset = scaleVector(synonyms, SYNONYM_FACTOR);
+    const offset = scaleVector(definitions, DEFINITION_FACTOR);
+    addScaledVector(offset, synonyms, SYNONYM_FACTOR);
     addScaledVector(offset, narrowerTerms, NARROWER_TERM_FACTOR);
     return offset;
   });

@@ -11,6 +11,7 @@ import { readCorpus } from './corpus';
 import { buildLexicon } from './lexicon';
 import { splitIntoRows } from './matrix';
 import { refineVectors } from './refineVectors';
+import { removeThemeMean } from './removeThemeMean';
 import { buildTrainingData } from './trainingData';
 import { trainTokenVectors } from './trainTokenVectors';
 import { whitenVectors } from './whitenVectors';
@@ -92,7 +93,8 @@ async function trainModel(): Promise<void> {
     lexicon,
     frequencies: data.frequencies,
   });
-  const tokenVectors = whitenVectors(refinedVectors, data.corpus.tokenIds);
+  const whitenedVectors = whitenVectors(refinedVectors, data.corpus.tokenIds);
+  const tokenVectors = removeThemeMean(whitenedVectors, lexicon, data.frequencies);
   const thresholdCosine = computeThresholdCosine(tokenVectors, lexicon.vocabulary, calibrationSet);
   writeModelAssets(tokenVectors, lexicon.wordLists, thresholdCosine);
 }

@@ -27,8 +27,10 @@ export interface WordNet {
   sensesByWord: Map<string, Sense[]>;
 }
 
-/** noun.act, noun.attribute, noun.cognition, noun.feeling, noun.motive and noun.state. */
-export const ABSTRACT_NOUN_CATEGORIES = [4, 7, 9, 12, 16, 26];
+/** noun.attribute, noun.feeling and noun.state. */
+export const THEME_CATEGORIES = [7, 12, 26];
+/** The theme categories, noun.act, noun.cognition and noun.motive. */
+export const ABSTRACT_NOUN_CATEGORIES = [...THEME_CATEGORIES, 4, 9, 16];
 /** From noun.Tops, 3, to noun.time, 28. */
 export const NOUN_CATEGORIES = Array.from({ length: 26 }, (_, index) => 3 + index);
 
@@ -39,7 +41,6 @@ const POINTER_SYMBOLS = {
   narrower: ['~', '-c'],
   // Derived form, similar adjective, pertainym and attribute.
   associated: ['+', '&', '\\', '='],
-  opposite: ['!'],
 };
 
 export type Relation = keyof typeof POINTER_SYMBOLS;
