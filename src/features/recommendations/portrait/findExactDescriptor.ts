@@ -18,6 +18,17 @@ function findAlias(words: readonly string[]): DescriptorKey | null {
   return keysByAlias.get(createAliasKey(words)) ?? null;
 }
 
+/** Finds an alias of three or two words inside `words`: "classic science fiction novels". */
+function findPhraseAlias(words: readonly string[]): DescriptorKey | null {
+  for (const wordCount of [3, 2]) {
+    for (let start = words.length - wordCount; start >= 0; start -= 1) {
+      const key = findAlias(words.slice(start, start + wordCount));
+      if (key) return key;
+    }
+  }
+  return null;
+}
+
 /** A compound of two aliases, such as "historical romance", is a kind of the second. */
 function findCompoundAlias(words: readonly string[]): DescriptorKey | null {
   for (let index = 1; index < words.length; index += 1) {
@@ -35,6 +46,7 @@ export function findExactDescriptor(label: string): DescriptorKey | null {
   return (
     findAlias(words) ??
     findAlias(contentWords) ??
+    findPhraseAlias(contentWords) ??
     findAlias(topicWords) ??
     findCompoundAlias(topicWords)
   );

@@ -24,15 +24,15 @@ interface ModelCache {
 
 const cachesByModel = new WeakMap<EmbeddingModel, ModelCache>();
 
-function embedLabel(model: EmbeddingModel, label: string): Promise<Float32Array | null> {
-  return embedText(model, removeGenericWords(splitLabelWords(label)).join(' '));
-}
-
 async function createCache(model: EmbeddingModel): Promise<ModelCache> {
   const cache: ModelCache = { aliasVectors: [], keysByLabel: new Map() };
-  for (const aliases of splitIntoChunks(DESCRIPTOR_ALIASES, ALIAS_BATCH_SIZE)) {
+  // The model sums word vectors, so a phrase such as "black comedy" would match on either word.
+  const oneWordAliases = DESCRIPTOR_ALIASES.filter(
+    ({ text }) => splitLabelWords(text).length === 1,
+  );
+  for (const aliases of splitIntoChunks(oneWordAliases, ALIAS_BATCH_SIZE)) {
     for (const { key, text } of aliases) {
-      const vector = await embedLabel(model, text);
+      const vector = await embedText(model, text);
       if (vector) cache.aliasVectors.push({ key, vector });
     }
     await yieldToEventLoop();
@@ -58,7 +58,7 @@ function findNearestKey(
 }
 
 /**
- * Finds the descriptor of the alias most similar to `label`, or null when none reaches
+ * Finds the descriptor of the one-word alias most similar to `label`, or null when none reaches
  * MIN_DESCRIPTOR_SIMILARITY. Rejects when the model cannot run.
  */
 export async function findNearestDescriptor(
@@ -70,7 +70,7 @@ export async function findNearestDescriptor(
   if (cachedKey !== undefined) return cachedKey;
 
   await yieldToEventLoop();
-  const labelVector = await embedLabel(model, label);
+  const labelVector = await embedText(model, removeGenericWords(splitLabelWords(label)).join(' '));
   const key = labelVector && findNearestKey(labelVector, aliasVectors);
   keysByLabel.set(label, key);
   return key;

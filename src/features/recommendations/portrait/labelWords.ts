@@ -35,6 +35,8 @@ const HOUSEKEEPING_PHRASES = [
   'gave up',
   'guilty pleasures?',
   'in english',
+  'new york times',
+  'on deck',
   'read (?:again|as|in)',
   'stand alones?',
   'to get',

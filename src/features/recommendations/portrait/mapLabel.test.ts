@@ -12,7 +12,8 @@ describe('mapLabel without a model', () => {
     ['books about dogs', 'animals'],
     ['fantasy-to-read', 'fantasy'],
     ['historical romance', 'romance'],
-    ['19th century', 'nineteenth-century'],
+    ['science fiction books', 'science-fiction'],
+    ['19th-century fiction', 'nineteenth-century'],
   ])('maps %s to %s', async (label, expectedKey) => {
     expect(await mapLabel(null, label)).toBe(expectedKey);
   });

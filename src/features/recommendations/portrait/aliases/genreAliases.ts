@@ -11,7 +11,7 @@ export const GENRE_ALIASES = {
     'fantasy fiction, dark fantasy, dragons, elves, fae, imaginary worlds, faeries, fairies, cosy fantasy, cozy fantasy, litrpg',
   'epic-fantasy':
     'high fantasy, heroic fantasy, sword and sorcery, worldbuilding, tolkien, grimdark, epic, middle earth',
-  'urban-fantasy': 'contemporary fantasy, paranormal romance, uf, pnr',
+  'urban-fantasy': 'contemporary fantasy, uf, pnr',
   supernatural:
     'paranormal, ghosts, vampires, werewolves, demons, occult, werewolf, angels, shapeshifters, shifters',
   'science-fiction':

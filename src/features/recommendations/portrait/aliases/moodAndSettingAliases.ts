@@ -10,12 +10,13 @@ export const MOOD_AND_SETTING_ALIASES = {
     'cosy, cozy, comfort, gentle, lighthearted, light reading, beach reads, cute, fluff, escapism',
   atmospheric: 'lyrical, haunting, moody, dreamlike, evocative',
 
-  'ancient-world': 'antiquity, ancient history, ancient greece, roman empire, ancient egypt',
+  'ancient-world':
+    'antiquity, ancient history, ancient greece, ancient rome, roman empire, ancient egypt',
   medieval: 'middle ages, knights, crusades, arthurian, dark ages',
   renaissance: 'early modern, tudor, elizabethan, reformation, 16th century, 17th century',
   'eighteenth-century': '1700s, enlightenment, georgian era',
   'nineteenth-century': '1800s, victorian, regency, gilded age, industrial revolution',
-  'world-war-1': 'ww1, wwi, world war i, world war one, trenches',
+  'world-war-1': 'ww1, wwi, world war i, world war one, great war, trenches',
   'world-war-2': 'ww2, wwii, world war ii, world war two, holocaust, nazis, the blitz',
   'cold-war': 'iron curtain, communism, berlin wall, nuclear weapons',
 

@@ -12,7 +12,7 @@ export const SUBJECT_ALIASES = {
   psychology:
     'psych, human behaviour, psychoanalysis, decision making, cognition, emotions, cognitive bias, personality, dreams',
   neuroscience: 'brain, neurology, the mind, cognitive science, consciousness, perception',
-  science: 'popular science, pop science, scientists, chemistry, history of science',
+  science: 'popular science, pop science, pop sci, scientists, chemistry, history of science',
   physics: 'quantum, relativity, particles',
   astronomy:
     'cosmology, the universe, astrophysics, planets, astronauts, spaceflight, black holes, galaxies',
@@ -32,7 +32,7 @@ export const SUBJECT_ALIASES = {
   money: 'finance, personal finance, wealth, investment, banking, wall street',
   history: 'world history, civilisation, historians, social history, microhistory',
   politics:
-    'political, government, political theory, elections, geopolitics, socialism, ideology, democracy, political science, political philosophy, marxism, liberalism, nationalism, diplomacy',
+    'political, government, political theory, elections, geopolitics, socialism, ideology, democracy, political science, political philosophy, marxism, liberalism, nationalism, diplomacy, international relations',
   society:
     'sociology, social science, culture, social commentary, community, conformity, social issues, pop culture, tradition',
   anthropology:
