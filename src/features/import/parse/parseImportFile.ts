@@ -73,7 +73,7 @@ export async function parseImportFile(
   if (!header) throw new ImportFileError(explainUnknownFormat(start));
   if (isOwnExport(header)) throw new ImportFileError(EXPLANATIONS.ownExport);
 
-  const table = readDelimitedTable(text, header);
+  const table = await readDelimitedTable(text, header, task);
   if (table.rows.length === 0) throw new ImportFileError(EXPLANATIONS.noRows, 'Nothing to import');
   const source = header.source ?? chooseFallbackSource(header, options.selectedSource);
   return parseTable(table, source, options, task);

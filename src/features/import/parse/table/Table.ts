@@ -1,10 +1,15 @@
+import type { ParseConfig } from 'papaparse';
+
 import type { IssueReason } from '../../importIssues';
 
-export interface TableRow {
-  rowNumber: number;
+export interface RowContent {
   cells: string[];
   /** Why the cells cannot be trusted. */
   defect?: IssueReason;
+}
+
+export interface TableRow extends RowContent {
+  rowNumber: number;
 }
 
 export interface Table {
@@ -14,12 +19,24 @@ export interface Table {
   rows: TableRow[];
 }
 
+/**
+ * Without `newline` papaparse guesses the line ending, which takes quadratic time on Hermes. Its
+ * fast mode splits the whole input, even when only the first rows are read.
+ */
+export function createParserConfig(delimiter: string): ParseConfig<string[]> {
+  return { delimiter, newline: '\n', fastMode: false };
+}
+
 /** The legacy LibraryThing CSV wraps its column names in apostrophes. */
-export function createColumnKey(columnName: string): string {
+function createColumnKey(columnName: string): string {
   return columnName.toLowerCase().replace(/[\s_'"-]/g, '');
 }
 
+/** Ignores case and spacing. Returns -1 for a column that is absent. */
+export function getColumnIndex(columnNames: readonly string[], column: string): number {
+  return columnNames.map(createColumnKey).indexOf(createColumnKey(column));
+}
+
 export function hasColumn(columnNames: readonly string[], column: string): boolean {
-  const key = createColumnKey(column);
-  return columnNames.some((name) => createColumnKey(name) === key);
+  return getColumnIndex(columnNames, column) !== -1;
 }

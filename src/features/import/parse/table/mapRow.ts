@@ -19,7 +19,7 @@ interface MappedRow {
 function readRating(text: string, reportIssue: IssueReporter): number | null {
   const value = parseDecimal(text);
   if (value === 0) return null;
-  if (Number.isNaN(value) || value > MAX_RATING) {
+  if (Number.isNaN(value) || value < 0 || value > MAX_RATING) {
     reportIssue('unreadableRating', text);
     return null;
   }

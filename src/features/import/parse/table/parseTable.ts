@@ -7,7 +7,7 @@ import type { ParsedFile, ParseOptions } from '../ParsedFile';
 import { detectDateOrder } from '../values/dates';
 import { cleanLine } from '../values/text';
 import { mapRow } from './mapRow';
-import { createColumnKey, type Table, type TableRow } from './Table';
+import { getColumnIndex, type Table, type TableRow } from './Table';
 
 /** A row without a title is identified to the reader by its first cells. */
 const SUBJECT_CELL_COUNT = 2;
@@ -21,11 +21,10 @@ interface ColumnLookup {
 }
 
 function createColumnLookup({ columnNames }: Table): ColumnLookup {
-  const columnKeys = columnNames.map(createColumnKey);
   const indexesByColumn = new Map<string, number>();
 
   function findColumnIndex(column: string): number {
-    const index = indexesByColumn.get(column) ?? columnKeys.indexOf(createColumnKey(column));
+    const index = indexesByColumn.get(column) ?? getColumnIndex(columnNames, column);
     indexesByColumn.set(column, index);
     return index;
   }
@@ -43,9 +42,18 @@ function createColumnLookup({ columnNames }: Table): ColumnLookup {
   };
 }
 
-/** Spreadsheets drop and add empty cells at the end of a row, so only the others count. */
-function isMisaligned({ cells }: TableRow, minCellCount: number, columnCount: number): boolean {
-  return cells.length < minCellCount || cells.slice(columnCount).some((cell) => cell.trim() !== '');
+/**
+ * A stray delimiter shifts the rest of its row. Some programs end every row with a delimiter, so a
+ * surplus cell that is empty counts only when other rows have none.
+ */
+function createAlignmentCheck(
+  { columnNames, rows }: Table,
+  minCellCount: number,
+): (row: TableRow) => boolean {
+  const allowsEmptySurplus = rows.every(({ cells }) => cells.length !== columnNames.length);
+  return ({ cells }) =>
+    cells.length >= minCellCount &&
+    cells.slice(columnNames.length).every((cell) => allowsEmptySurplus && cell.trim() === '');
 }
 
 export async function parseTable(
@@ -56,7 +64,7 @@ export async function parseTable(
 ): Promise<ParsedFile> {
   const { findColumnIndex, createCellReader, listUnreadColumns } = createColumnLookup(table);
   const { dateAdded, dateRead = [], alwaysFilled = 'title' } = source.columns;
-  const minCellCount = findColumnIndex(alwaysFilled) + 1;
+  const isAligned = createAlignmentCheck(table, findColumnIndex(alwaysFilled) + 1);
   const dateTexts = await mapBatches(table.rows, task, (rows) =>
     rows
       .map(createCellReader)
@@ -78,8 +86,7 @@ export async function parseTable(
 
     if (row.defect) return reportIssue(row.defect);
     if (title === '') return reportIssue('missingTitle');
-    if (isMisaligned(row, minCellCount, table.columnNames.length))
-      return reportIssue('columnCount');
+    if (!isAligned(row)) return reportIssue('columnCount');
 
     const { details, noteTexts } = mapRow(readCell, source, dateOrder, reportIssue);
     const { rowNumber: firstRowNumber, annotations } = collector.addBook(rowNumber, details);

@@ -7,7 +7,7 @@ import { GOODREADS } from '../../sources/goodreads';
 import { LIBRARY_THING } from '../../sources/libraryThing';
 import { STORY_GRAPH } from '../../sources/storyGraph';
 import type { TableSource } from '../../sources/TableSource';
-import { hasColumn } from './Table';
+import { createParserConfig, hasColumn } from './Table';
 
 const TABLE_SOURCES = [GOODREADS, STORY_GRAPH, LIBRARY_THING, CALIBRE];
 const DELIMITERS = [',', '\t', ';', '|'];
@@ -32,7 +32,7 @@ export function findTableHeader(lines: readonly string[]): TableHeader | null {
   const headers = lines.flatMap((line, lineIndex) => {
     if (!line.toLowerCase().includes('title')) return [];
     return DELIMITERS.flatMap((delimiter) => {
-      const [columnNames = []] = Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data;
+      const [columnNames = []] = Papa.parse<string[]>(line, createParserConfig(delimiter)).data;
       if (!hasColumn(columnNames, 'title')) return [];
       return [{ lineIndex, delimiter, columnNames, source: detectSource(columnNames) }];
     });

@@ -21,7 +21,7 @@ export function parseYear(text: string): number | null {
 
 /** Accepts a decimal point or a decimal comma. Returns NaN for other text and 0 for none. */
 export function parseDecimal(text: string): number {
-  return /^\d*[.,]?\d*$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return Number(text.normalize('NFKC').replace(',', '.'));
 }
 
 /** Returns the first of `candidates` that has a valid checksum, as an ISBN-13. */

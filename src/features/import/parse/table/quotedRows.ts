@@ -1,0 +1,78 @@
+import Papa from 'papaparse';
+
+import { yieldToEventLoop } from '@/domain/scheduling';
+
+import { throwIfCancelled, type ImportTask } from '../../ImportTask';
+import { ImportFileError } from '../ImportFileError';
+import { createParserConfig, type RowContent } from './Table';
+import type { TableHeader } from './tableHeader';
+
+const ROWS_PER_CHUNK = 1000;
+/** Each unclosed quotation mark can cost a scan to the end of the file. */
+const MAX_UNCLOSED_QUOTE_COUNT = 100;
+
+interface Chunk {
+  rows: RowContent[];
+  /** Where the next chunk starts. */
+  endOffset: number;
+  hasUnclosedQuote: boolean;
+}
+
+/** An unclosed quotation mark would swallow the rows after it, so its line ends the chunk. */
+function readChunk(text: string, { delimiter, columnNames }: TableHeader): Chunk {
+  const chunk: Chunk = { rows: [], endOffset: text.length, hasUnclosedQuote: false };
+  let rowStart = 0;
+  Papa.parse<string[]>(text, {
+    ...createParserConfig(delimiter),
+    step({ data: cells, errors, meta }, parser) {
+      const lineEnd = text.indexOf('\n', rowStart) + 1 || text.length;
+      const isMultiline = lineEnd < meta.cursor;
+      const isUsable = errors.length === 0 || (!isMultiline && cells.length === columnNames.length);
+      const line = isUsable ? '' : text.slice(rowStart, lineEnd).trim();
+      chunk.rows.push(isUsable ? { cells } : { cells: [line], defect: 'unbalancedQuote' });
+      chunk.hasUnclosedQuote = !isUsable && isMultiline;
+
+      rowStart = chunk.hasUnclosedQuote ? lineEnd : meta.cursor;
+      if (chunk.hasUnclosedQuote || chunk.rows.length === ROWS_PER_CHUNK) {
+        chunk.endOffset = rowStart;
+        parser.abort();
+      }
+    },
+  });
+  return chunk;
+}
+
+/** A spreadsheet that did not recognise the delimiter saves each row as one quoted field. */
+function unwrapRow(row: RowContent, { delimiter, columnNames }: TableHeader): RowContent {
+  const [firstCell = ''] = row.cells;
+  if (row.defect || row.cells.some((cell, index) => index > 0 && cell !== '')) return row;
+  const cells = [delimiter, ',']
+    .map((candidate) => Papa.parse<string[]>(firstCell, createParserConfig(candidate)).data[0])
+    .find((candidateCells) => candidateCells?.length === columnNames.length);
+  return cells ? { cells } : row;
+}
+
+/** Reads `text` with the quoting of RFC 4180. */
+export async function readQuotedRows(
+  text: string,
+  header: TableHeader,
+  task: ImportTask,
+): Promise<RowContent[]> {
+  const rows: RowContent[] = [];
+  let unclosedQuoteCount = 0;
+  for (let offset = 0; offset < text.length;) {
+    if (offset > 0) await yieldToEventLoop();
+    throwIfCancelled(task);
+    const chunk = readChunk(text.slice(offset), header);
+    rows.push(...chunk.rows.map((row) => unwrapRow(row, header)));
+    offset += chunk.endOffset;
+
+    if (chunk.hasUnclosedQuote) unclosedQuoteCount += 1;
+    if (unclosedQuoteCount > MAX_UNCLOSED_QUOTE_COUNT) {
+      throw new ImportFileError(
+        `Over ${MAX_UNCLOSED_QUOTE_COUNT} rows have quotation marks that are not closed. Export the file again.`,
+      );
+    }
+  }
+  return rows;
+}
