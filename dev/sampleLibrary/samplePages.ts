@@ -18,7 +18,7 @@ const SAMPLE_PAGES = {
       'ately, in stone, to people who have not',
       'yet been born. Its builders need the self-',
       'control to finish what they will never',
-      'see in use.',
+      'use themselves.',
       '\tMaren understood this only after the',
       'winter of the long tides, when the lamp-',
       'lighter fell ill and she climbed the tower',

@@ -48,6 +48,17 @@ export function createAnnotationDraft(annotation: Annotation | null): Annotation
   return { initialInput: input, input };
 }
 
+/** Returns null when the result equals what the editor opened with. */
+export function changeDraft(
+  draft: AnnotationDraft,
+  changes: Partial<AnnotationInput>,
+): AnnotationDraft | null {
+  const input = { ...draft.input, ...changes };
+  // A quote whose scanned text was erased no longer has the origin "ocr".
+  if (input.text === '') input.origin = draft.initialInput.origin;
+  return JSON.stringify(input) === JSON.stringify(draft.initialInput) ? null : { ...draft, input };
+}
+
 export function convertToAnnotationFields(input: AnnotationInput): AnnotationFields {
   return {
     ...input,

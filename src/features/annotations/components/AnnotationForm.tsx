@@ -1,5 +1,5 @@
+import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
 import FavouriteIcon from '@hugeicons/core-free-icons/FavouriteIcon';
-import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import type { ReactElement } from 'react';
 
 import { BookRow } from '@/components/books/BookRow';
@@ -7,29 +7,25 @@ import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { LabelsField } from '@/components/fields/LabelsField';
 import { TextField } from '@/components/fields/TextField';
-import { ListCard } from '@/components/layout/Card';
-import { ListRow } from '@/components/layout/ListRow';
 import { Screen } from '@/components/layout/Screen';
 import { Stack } from '@/components/layout/Stack';
-import type { Annotation, BookSummary } from '@/domain/records';
 
-import type { EditorTarget } from '../annotationDraft';
-import { useAnnotationEditor } from '../hooks/useAnnotationEditor';
+import { QuoteCaptureFlow } from './capture/QuoteCaptureFlow';
+import { DraftNotice } from './DraftNotice';
+import { useAnnotationEditor, type AnnotationEditorOptions } from '../hooks/useAnnotationEditor';
 
 const TEXT_FIELDS = {
   note: { label: 'Note (required)', placeholder: 'What do you want to remember?', variant: 'body' },
   quote: { label: 'Quote (required)', placeholder: 'Type or paste the passage', variant: 'quote' },
 } as const;
 
-interface AnnotationFormProps {
-  target: EditorTarget;
-  book: BookSummary;
-  annotation: Annotation | null;
-}
+export function AnnotationForm(options: AnnotationEditorOptions): ReactElement {
+  const { target, book, annotation } = options;
+  const editor = useAnnotationEditor(options);
+  if (editor.isScanning)
+    return <QuoteCaptureFlow onFinish={editor.finishScan} onCancel={editor.cancelScan} />;
 
-export function AnnotationForm({ target, book, annotation }: AnnotationFormProps): ReactElement {
-  const { input, errors, isDraftRestored, changeInput, discardDraft, saveDraft } =
-    useAnnotationEditor(target, annotation);
+  const { input, errors, isDraftRestored, changeInput, discardDraft, saveDraft } = editor;
   const isQuote = target.type === 'quote';
   const favoriteButton = (
     <IconButton
@@ -51,20 +47,15 @@ export function AnnotationForm({ target, book, annotation }: AnnotationFormProps
       <Stack>
         <BookRow book={book} numberOfLines={1} />
         {isDraftRestored && (
-          <ListCard>
-            <ListRow
-              icon={PencilEdit02Icon}
-              title="Draft restored"
-              trailing={
-                <Button
-                  variant="text"
-                  label="Discard"
-                  accessibilityLabel="Discard draft"
-                  onPress={discardDraft}
-                />
-              }
-            />
-          </ListCard>
+          <DraftNotice title="Draft restored" actionLabel="Discard" onPress={discardDraft} />
+        )}
+        {isQuote && (
+          <Button
+            variant="outlined"
+            icon={Camera01Icon}
+            label="Scan from page"
+            onPress={editor.startScan}
+          />
         )}
         <TextField
           {...TEXT_FIELDS[target.type]}
@@ -72,6 +63,9 @@ export function AnnotationForm({ target, book, annotation }: AnnotationFormProps
           autoFocus={input.text === ''}
           value={input.text}
           error={errors.text}
+          hint={
+            input.origin === 'ocr' && !annotation ? 'Check the text against the page.' : undefined
+          }
           onChangeText={(text) => changeInput({ text })}
         />
         <TextField

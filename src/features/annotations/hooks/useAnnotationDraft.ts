@@ -10,6 +10,9 @@ const draftStore = definePersistedStore(
   { drafts: {} },
 );
 
+/** A stored annotation is identified by annotationId alone. */
+type DraftTarget = EditorTarget | (Partial<EditorTarget> & { annotationId: string });
+
 interface StoredDraft {
   draft: AnnotationDraft | null;
   /** Null removes the draft. */
@@ -17,7 +20,7 @@ interface StoredDraft {
 }
 
 /** The unsaved input for `target`. It is stored on each change, so it outlives the process. */
-export function useAnnotationDraft({ type, bookId, annotationId }: EditorTarget): StoredDraft {
+export function useAnnotationDraft({ type, bookId, annotationId }: DraftTarget): StoredDraft {
   const [{ drafts }, updateStore] = usePersistedStore(draftStore);
   const draftKey = annotationId ?? `${type}:${bookId}`;
 

@@ -12,10 +12,14 @@ import { RecordFallbackScreen } from '@/components/layout/RecordFallbackScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
+import { useQuoteViewRecording } from '@/features/search/hooks/useQuoteViewRecording';
+import { RelatedPassages } from '@/features/search/thematic/components/RelatedPassages';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { DraftNotice } from '../components/DraftNotice';
 import { useAnnotation } from '../hooks/useAnnotation';
+import { useAnnotationDraft } from '../hooks/useAnnotationDraft';
 
 const TITLES = { note: 'Note', quote: 'Quote' };
 
@@ -26,18 +30,16 @@ export function AnnotationDetailScreen({
   const { type, annotationId } = route.params;
   const query = useAnnotation(type, annotationId);
   const deleteAnnotation = useUndoableDelete(type, `${TITLES[type]} deleted`, navigation.goBack);
+  const hasDraft = useAnnotationDraft({ type, annotationId }).draft !== null;
+  useQuoteViewRecording(type, annotationId);
   if (!query.data) return <RecordFallbackScreen query={query} recordName={type} />;
 
   const { annotation, book } = query.data;
+  const openEditor = (): void =>
+    navigation.navigate('AnnotationEditor', { type, annotationId, bookId: book.id });
   const actions = (
     <>
-      <IconButton
-        icon={PencilEdit02Icon}
-        label={`Edit ${type}`}
-        onPress={() =>
-          navigation.navigate('AnnotationEditor', { type, annotationId, bookId: book.id })
-        }
-      />
+      <IconButton icon={PencilEdit02Icon} label={`Edit ${type}`} onPress={openEditor} />
       <IconButton
         icon={Delete02Icon}
         label={`Delete ${type}`}
@@ -49,11 +51,20 @@ export function AnnotationDetailScreen({
   return (
     <Screen title={TITLES[type]} actions={actions}>
       <Stack gap="md">
+        {hasDraft && (
+          <DraftNotice title="Unsaved changes" actionLabel="Continue" onPress={openEditor} />
+        )}
         <AnnotationCard annotation={annotation} />
         {annotation.tags.length > 0 && (
           <ChipGroup>
             {annotation.tags.map((tag) => (
-              <Chip key={tag} label={tag} icon={Tag01Icon} />
+              <Chip
+                key={tag}
+                label={tag}
+                icon={Tag01Icon}
+                accessibilityLabel={`All ${type}s tagged ${tag}`}
+                onPress={() => navigation.push('Passages', { collection: `${type}s`, tag })}
+              />
             ))}
           </ChipGroup>
         )}
@@ -63,6 +74,7 @@ export function AnnotationDetailScreen({
           <BookRow book={book} onPress={() => navigation.push('BookDetail', { bookId: book.id })} />
         </ListCard>
       </Section>
+      <RelatedPassages annotation={annotation} />
     </Screen>
   );
 }

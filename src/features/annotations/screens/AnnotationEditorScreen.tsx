@@ -9,11 +9,14 @@ import type { EditorTarget } from '../annotationDraft';
 import { AnnotationForm } from '../components/AnnotationForm';
 import { useAnnotation } from '../hooks/useAnnotation';
 
-function NewAnnotationForm({ target }: { target: EditorTarget }): ReactElement {
-  const query = useBookSummary(target.bookId);
+function NewAnnotationForm(props: {
+  target: EditorTarget;
+  startsWithScan?: boolean;
+}): ReactElement {
+  const query = useBookSummary(props.target.bookId);
   const book = useFirstValue(query.data);
   if (!book) return <RecordFallbackScreen query={query} recordName="book" />;
-  return <AnnotationForm target={target} book={book} annotation={null} />;
+  return <AnnotationForm {...props} book={book} annotation={null} />;
 }
 
 function StoredAnnotationForm({ target }: { target: Required<EditorTarget> }): ReactElement {
@@ -27,4 +30,11 @@ export function AnnotationEditorScreen({ route }: ScreenProps<'AnnotationEditor'
   const { type, bookId, annotationId } = route.params;
   if (annotationId === undefined) return <NewAnnotationForm target={{ type, bookId }} />;
   return <StoredAnnotationForm target={{ type, bookId, annotationId }} />;
+}
+
+/** The editor of a new quote, opened on the camera. */
+export function QuoteScanScreen({ route }: ScreenProps<'QuoteScan'>): ReactElement {
+  return (
+    <NewAnnotationForm target={{ type: 'quote', bookId: route.params.bookId }} startsWithScan />
+  );
 }

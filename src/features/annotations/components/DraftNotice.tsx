@@ -1,0 +1,32 @@
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { ListCard } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+
+interface DraftNoticeProps {
+  title: string;
+  /** A verb that has the draft as its object. */
+  actionLabel: string;
+  onPress: () => void;
+}
+
+export function DraftNotice({ title, actionLabel, onPress }: DraftNoticeProps): ReactElement {
+  return (
+    <ListCard>
+      <ListRow
+        icon={PencilEdit02Icon}
+        title={title}
+        trailing={
+          <Button
+            variant="text"
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} draft`}
+            onPress={onPress}
+          />
+        }
+      />
+    </ListCard>
+  );
+}
