@@ -1,11 +1,12 @@
 import { buildResearchLink } from '@test/builders';
-import { createInMemoryDatabase, seedRecords } from '@test/fakes/inMemoryDatabase';
+import { createSeededDatabase } from '@test/fakes/inMemoryDatabase';
 
 import { listResearchLinks, reorderResearchLinks } from './researchLinkRepository';
 
 async function createDatabaseWithThirdLink() {
-  const database = await createInMemoryDatabase();
-  await seedRecords(database, [buildResearchLink({ name: 'Town library', order: 2 })]);
+  const database = await createSeededDatabase([
+    buildResearchLink({ name: 'Town library', order: 2 }),
+  ]);
   return { database, links: await listResearchLinks(database) };
 }
 

@@ -1,3 +1,4 @@
+import { groupByKey } from '@/domain/collections';
 import { formatList, formatNumber } from '@/domain/formatting';
 
 import {
@@ -24,21 +25,31 @@ export const TEMPLATE_ERROR_MESSAGES: Record<TemplateError, string> = {
   noPlaceholder: 'Add {title}, {author} or {isbn} where the search words go',
 };
 
-export function describeTemplate(template: string): string {
-  if (findTemplateError(template) !== null) return 'Address needs correcting';
-  return `By ${formatList(listPlaceholders(template).map((placeholder) => FIELD_NAMES[placeholder]))}`;
+function formatFieldNames(placeholders: readonly Placeholder[]): string {
+  return formatList(placeholders.map((placeholder) => FIELD_NAMES[placeholder]));
 }
 
-/** Returns null when the link can be opened. */
-export function getDisabledReason(linkName: string, link: ResolvedLink): string | null {
-  switch (link.kind) {
-    case 'ready':
-      return null;
-    case 'invalidTemplate':
-      return `${linkName} has an address that needs correcting.`;
-    case 'missingFields': {
-      const fieldNames = link.placeholders.map((placeholder) => FIELD_NAMES[placeholder]);
-      return `${linkName} needs this book’s ${formatList(fieldNames)}.`;
-    }
-  }
+export function describeTemplate(template: string): string {
+  if (findTemplateError(template) !== null) return 'Needs a valid address';
+  return `By ${formatFieldNames(listPlaceholders(template))}`;
+}
+
+export interface NamedLink {
+  name: string;
+  link: ResolvedLink;
+}
+
+function describeRequirement(link: ResolvedLink): string {
+  if (link.kind !== 'missingFields') return 'a valid address';
+  return `this book’s ${formatFieldNames(link.placeholders)}`;
+}
+
+/** Explains the links that cannot be opened. Links with the same reason share one sentence. */
+export function listDisabledReasons(links: readonly NamedLink[]): string[] {
+  const disabledLinks = links.filter(({ link }) => link.kind !== 'ready');
+  const groups = groupByKey(disabledLinks, ({ link }) => describeRequirement(link));
+  return [...groups].map(([requirement, group]) => {
+    const names = formatList(group.map(({ name }) => name));
+    return `${names} ${group.length === 1 ? 'needs' : 'need'} ${requirement}.`;
+  });
 }

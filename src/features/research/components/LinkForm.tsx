@@ -7,10 +7,10 @@ import { FormTextField } from '@/components/fields/FormTextField';
 import { Screen } from '@/components/layout/Screen';
 import { DiscardChangesGuard } from '@/components/overlays/DiscardChangesGuard';
 
-import { useLinkForm, type LinkFormOptions } from '../hooks/useLinkForm';
 import { AddressField } from './AddressField';
 import { LinkExample } from './LinkExample';
 import { TemplateField } from './TemplateField';
+import { useLinkForm, type LinkFormOptions } from '../hooks/useLinkForm';
 
 export function LinkForm({ link, system }: LinkFormOptions): ReactElement {
   const { control, template, hasChanges, isSavedRef, saveLink, deleteLink } = useLinkForm({

@@ -8,8 +8,8 @@ import { Text } from '@/components/Text';
 import type { ResearchLink } from '@/domain/records';
 import { SPACING } from '@/themes/tokens';
 
-import { useLinkOrder } from '../hooks/useLinkOrder';
 import { LinkCard } from './LinkCard';
+import { useLinkOrder } from '../hooks/useLinkOrder';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
 

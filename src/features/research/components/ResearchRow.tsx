@@ -16,21 +16,16 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/themes/tokens';
 
 import { useOpenLink } from '../hooks/useOpenLink';
 import { useResearchLinks } from '../hooks/useResearchLinks';
-import { getDisabledReason } from '../linkMessages';
-import { resolveLink, type ResearchedBook, type ResolvedLink } from '../resolveLink';
+import { listDisabledReasons, type NamedLink } from '../linkMessages';
+import { resolveLink, type ResearchedBook } from '../resolveLink';
 
 const BUTTON_HEIGHT = 44;
 
-interface ResearchButtonProps {
-  name: string;
-  link: ResolvedLink;
-  disabledReason: string | null;
-}
-
-function ResearchButton({ name, link, disabledReason }: ResearchButtonProps): ReactElement {
+function ResearchButton({ name, link }: NamedLink): ReactElement {
   const styles = useStyles();
   const openLink = useOpenLink(link);
-  const isDisabled = disabledReason !== null;
+  const [disabledReason] = listDisabledReasons([{ name, link }]);
+  const isDisabled = link.kind !== 'ready';
   return (
     <Touchable
       label={name}
@@ -52,10 +47,7 @@ export function ResearchRow({ book }: { book: ResearchedBook }): ReactElement | 
   const { data: links = [], isSuccess, isError } = useResearchLinks();
   const buttons = links
     .filter(({ enabled }) => enabled)
-    .map(({ id, name, template }) => {
-      const link = resolveLink(template, book);
-      return { id, name, link, disabledReason: getDisabledReason(name, link) };
-    });
+    .map(({ id, name, template }) => ({ id, name, link: resolveLink(template, book) }));
   // While the links load, the row keeps its height, so the content below it does not move.
   if (isSuccess && buttons.length === 0) return null;
 
@@ -72,10 +64,9 @@ export function ResearchRow({ book }: { book: ResearchedBook }): ReactElement | 
           onPress={() => navigation.navigate('ResearchLinks')}
         />
       </HorizontalScroller>
-      {buttons.map(
-        ({ id, disabledReason }) =>
-          disabledReason !== null && <Notice key={id} message={disabledReason} />,
-      )}
+      {listDisabledReasons(buttons).map((reason) => (
+        <Notice key={reason} message={reason} />
+      ))}
       {isError && <Notice tone="error" message="Your research links could not be loaded." />}
     </Section>
   );
