@@ -1,7 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getPackageId, type LicenseIndex } from '@/features/settings/licenseIndex';
+import {
+  getPackageId,
+  type LicensedPackage,
+  type LicenseIndex,
+} from '@/features/settings/licenseIndex';
 
 import { listShippedPackages, type InstalledPackage } from './listShippedPackages';
 import { STANDARD_TEXTS } from './standardTexts';
@@ -41,25 +45,30 @@ function readLicenseTexts({ directory, name, license = '', author }: InstalledPa
   return [`Copyright (c) ${author || `the authors of ${name}`}\n\n${standardText}`];
 }
 
-export function buildLicenseIndex(projectDirectory: string): LicenseIndex {
+export interface LicenseEntry extends Omit<LicensedPackage, 'textIndexes'> {
+  texts: string[];
+}
+
+function createEntry(installedPackage: InstalledPackage): LicenseEntry {
+  const { name, version, license = '' } = installedPackage;
+  return { name, version, license, texts: readLicenseTexts(installedPackage) };
+}
+
+/** `assetEntries` are shipped works that are not npm packages. */
+export function buildLicenseIndex(
+  projectDirectory: string,
+  assetEntries: LicenseEntry[] = [],
+): LicenseIndex {
+  const entries = [...listShippedPackages(projectDirectory).map(createEntry), ...assetEntries];
   // One version of a package can be installed in several directories.
-  const packagesById = new Map(
-    listShippedPackages(projectDirectory).map((entry) => [getPackageId(entry), entry]),
-  );
-  const texts: string[] = [];
+  const entriesById = new Map(entries.map((entry) => [getPackageId(entry), entry]));
+  const uniqueTexts = [...new Set(entries.flatMap((entry) => entry.texts))];
 
-  function storeText(text: string): number {
-    if (!texts.includes(text)) texts.push(text);
-    return texts.indexOf(text);
-  }
-
-  const packages = [...packagesById.values()]
+  const packages = [...entriesById.values()]
     .sort((first, second) => first.name.localeCompare(second.name, 'en'))
-    .map((entry) => ({
-      name: entry.name,
-      version: entry.version,
-      license: entry.license ?? 'See licence',
-      textIndexes: readLicenseTexts(entry).map(unwrapLines).map(storeText),
+    .map(({ texts, ...fields }) => ({
+      ...fields,
+      textIndexes: texts.map((text) => uniqueTexts.indexOf(text)),
     }));
-  return { packages, texts };
+  return { packages, texts: uniqueTexts.map(unwrapLines) };
 }

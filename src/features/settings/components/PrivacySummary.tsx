@@ -1,5 +1,6 @@
 import BarCode01Icon from '@hugeicons/core-free-icons/BarCode01Icon';
 import Bug01Icon from '@hugeicons/core-free-icons/Bug01Icon';
+import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
 import CompassIcon from '@hugeicons/core-free-icons/CompassIcon';
 import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 import ViewOffIcon from '@hugeicons/core-free-icons/ViewOffIcon';
@@ -15,8 +16,8 @@ export function PrivacySummary(): ReactElement {
       <ListCard>
         <ListRow
           icon={ViewOffIcon}
-          title="No account, no tracking"
-          caption="There is no sign-in, advertising or analytics."
+          title="No account, no advertising"
+          caption="There is no sign-in, and we cannot see your notebook."
         />
         <ListRow
           icon={SquareLock02Icon}
@@ -32,6 +33,11 @@ export function PrivacySummary(): ReactElement {
           icon={BarCode01Icon}
           title="Looking up a book"
           caption="Its ISBN may be sent to find details and a cover. A research link gives that site the title, author or ISBN."
+        />
+        <ListRow
+          icon={Camera01Icon}
+          title="Scanning"
+          caption="Photos are read on this phone by Google’s ML Kit. It sends Google usage figures, never the photo or its text."
         />
         <ListRow
           icon={Bug01Icon}

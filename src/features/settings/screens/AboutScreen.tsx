@@ -1,3 +1,5 @@
+import LicenseIcon from '@hugeicons/core-free-icons/LicenseIcon';
+import QuillWrite01Icon from '@hugeicons/core-free-icons/QuillWrite01Icon';
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -14,7 +16,6 @@ import { SPACING } from '@/themes/tokens';
 
 import appIcon from '../../../../assets/images/icon-rounded.png';
 import { PrivacySummary } from '../components/PrivacySummary';
-import { CREDITS } from '../credits';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const version = Constants.expoConfig?.version;
@@ -35,12 +36,16 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         )}
       </Stack>
       <PrivacySummary />
-      <Section title="Credits">
+      <Section title="With thanks">
         <ListCard>
-          {CREDITS.map(({ title, text }) => (
-            <ListRow key={title} title={title} caption={text} />
-          ))}
           <ListRow
+            icon={QuillWrite01Icon}
+            title="Credits"
+            caption="Type, icons and sources"
+            onPress={() => navigation.navigate('Credits')}
+          />
+          <ListRow
+            icon={LicenseIcon}
             title="Licences"
             caption="Open-source software and fonts"
             onPress={() => navigation.navigate('Licenses')}

@@ -19,7 +19,9 @@ function RowDivider(): ReactElement {
 export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactElement {
   const [query, setQuery] = useState('');
   const foldedQuery = foldText(query.trim());
-  const packages = loadLicenseIndex().packages.filter(({ name }) => name.includes(foldedQuery));
+  const packages = loadLicenseIndex().packages.filter(({ name }) =>
+    foldText(name).includes(foldedQuery),
+  );
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import FileImportIcon from '@hugeicons/core-free-icons/FileImportIcon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import PaintBoardIcon from '@hugeicons/core-free-icons/PaintBoardIcon';
 import type { ReactElement } from 'react';
@@ -7,6 +8,9 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { ResearchLinksSettingsRow } from '@/features/research/components/ResearchLinksSettingsRow';
+import { CoverSettingsSection } from '@/features/scanner/components/CoverSettingsSection';
+import { RecentlyDeletedSettingsRow } from '@/features/sync/components/RecentlyDeletedSettingsRow';
+import { SyncSection } from '@/features/sync/components/SyncSection';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { appearanceStore } from '@/stores/appearanceStore';
 import { usePersistedStore } from '@/stores/persistedStore';
@@ -18,6 +22,7 @@ export function SettingsScreen(): ReactElement {
   const [appearanceSettings] = usePersistedStore(appearanceStore);
   return (
     <Screen kind="tab" title="Settings">
+      <SyncSection />
       <Section title="Notebook">
         <ListCard>
           <ListRow
@@ -29,6 +34,17 @@ export function SettingsScreen(): ReactElement {
           <ResearchLinksSettingsRow />
         </ListCard>
       </Section>
+      <Section title="Your data">
+        <ListCard>
+          <ListRow
+            icon={FileImportIcon}
+            title="Import"
+            onPress={() => navigation.navigate('Import')}
+          />
+          <RecentlyDeletedSettingsRow />
+        </ListCard>
+      </Section>
+      <CoverSettingsSection />
       <Section title="Endleaf">
         <ListCard>
           <ListRow
