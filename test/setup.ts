@@ -1,4 +1,5 @@
 import { configureGlobal } from 'fast-check';
+import { TextDecoder } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -28,3 +29,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // A fixed seed makes every property test repeatable.
 configureGlobal({ seed: 20270108, numRuns: 100 });
+
+// Jest resolves the Node build of @exodus/bytes, which needs UTF-16; Expo's TextDecoder has only UTF-8.
+Object.defineProperty(globalThis, 'TextDecoder', {
+  value: TextDecoder,
+  configurable: true,
+  writable: true,
+});

@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { CloudSection } from './CloudSection';
 import { RecommendationsSection } from './RecommendationsSection';
 import { ScannerSection } from './ScannerSection';
+import { ThematicSection } from './ThematicSection';
 import type { DevServices } from '../services/createDevServices';
 import { DeviceSection } from './DeviceSection';
 import { LibrarySection } from './LibrarySection';
@@ -19,6 +20,7 @@ function DevPanel({ services }: { services: DevServices }): ReactElement {
       <RecommendationsSection />
       <ScannerSection />
       <CloudSection services={services} />
+      <ThematicSection />
     </details>
   );
 }

@@ -26,6 +26,7 @@ import { BookSearchScreen } from '@/features/search/screens/BookSearchScreen';
 import { PassagesScreen } from '@/features/search/screens/PassagesScreen';
 import { AboutScreen } from '@/features/settings/screens/AboutScreen';
 import { AppearanceScreen } from '@/features/settings/screens/AppearanceScreen';
+import { CreditsScreen } from '@/features/settings/screens/CreditsScreen';
 import { LicensesScreen } from '@/features/settings/screens/LicensesScreen';
 import { LicenseTextScreen } from '@/features/settings/screens/LicenseTextScreen';
 import { RecentlyDeletedScreen } from '@/features/sync/screens/RecentlyDeletedScreen';
@@ -85,6 +86,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="QuoteBookPicker" component={QuoteBookPickerScreen} />
         <Stack.Screen name="ScanIsbn" component={ScanIsbnScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

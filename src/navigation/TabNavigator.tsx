@@ -1,5 +1,5 @@
-import Books02Icon from '@hugeicons/core-free-icons/Books02Icon';
 import CompassIcon from '@hugeicons/core-free-icons/CompassIcon';
+import LibraryIcon from '@hugeicons/core-free-icons/LibraryIcon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import Settings01Icon from '@hugeicons/core-free-icons/Settings01Icon';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
@@ -18,7 +18,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
-  Library: Books02Icon,
+  Library: LibraryIcon,
   Recommendations: CompassIcon,
   Settings: Settings01Icon,
   Search: Search01Icon,

@@ -42,6 +42,7 @@ export type RootStackParamList = {
   QuoteBookPicker: undefined;
   ScanIsbn: undefined;
   Import: undefined;
+  Credits: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
