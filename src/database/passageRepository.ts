@@ -3,6 +3,7 @@ import type { SearchTerm } from '@/domain/searchText';
 import type { SqlReader } from '@/services/SqlDatabase';
 
 import { attachBooks } from './annotationRepository';
+import { MATCHING_BOOK_CONDITION } from './authorMatchQuery';
 import { getBookSummariesById } from './bookRepository';
 import { createLabelCondition, type LabelCount, type SqlCondition } from './labelRepository';
 import { selectRecords } from './readRecords';
@@ -29,7 +30,10 @@ export interface BookWithPassageCount {
   passageCount: number;
 }
 
-/** Sync can deliver a passage before its book; it is hidden until the book arrives. */
+/**
+ * Sync can deliver a passage before its book; it is hidden until the book arrives. The unary plus
+ * stops SQLite from choosing the bookId index, which would sort every row to read one page.
+ */
 export const VISIBLE_PASSAGE_CONDITION =
   'deleted = 0 AND +bookId IN (SELECT id FROM books WHERE NOT deleted)';
 
@@ -102,9 +106,7 @@ export async function listPassageBooks(
 ): Promise<BookWithPassageCount[]> {
   const { sql, parameters } = createPassageCondition(filter);
   const hasTerms = bookTerms.length > 0;
-  const matchClause = hasTerms
-    ? 'AND bookId IN (SELECT id FROM books WHERE rowId IN (SELECT rowid FROM booksSearch(?)))'
-    : '';
+  const matchClause = hasTerms ? `AND ${MATCHING_BOOK_CONDITION}` : '';
   const matchParameters = hasTerms ? [createMatchExpression(bookTerms)] : [];
   const rows = await reader.query<{ bookId: string; passageCount: number }>(
     `SELECT bookId, COUNT(*) AS passageCount FROM ${TABLE_NAMES[filter.type]}

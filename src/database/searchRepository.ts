@@ -54,14 +54,13 @@ export interface CrossRefWithBooks {
 /** Its parameters are an FTS5 expression, then those of `scope`. */
 function createFromClause({ type, scope }: MatchQuery): string {
   const { table } = SEARCH_INDEXES[type];
-  // The unary plus stops SQLite from running the full-text query once for each rowid in scope.
   const scopeClause = scope
-    ? `AND +rowid IN (SELECT rowId FROM ${TABLE_NAMES[type]} WHERE ${scope.sql})`
+    ? `AND EXISTS (SELECT 1 FROM ${TABLE_NAMES[type]} WHERE rowId = ${table}.rowid AND ${scope.sql})`
     : '';
   return `FROM ${table} WHERE ${table} MATCH ? ${scopeClause}`;
 }
 
-export async function countMatches(reader: SqlReader, query: MatchQuery): Promise<number> {
+async function countMatches(reader: SqlReader, query: MatchQuery): Promise<number> {
   const { terms, scope } = query;
   if (terms.length === 0) return 0;
   const parameters = [createMatchExpression(terms), ...(scope?.parameters ?? [])];

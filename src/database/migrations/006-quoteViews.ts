@@ -2,5 +2,8 @@ export const QUOTE_VIEWS_MIGRATION = `
 -- When this device last showed each quote. It never syncs.
 CREATE TABLE quoteViews (quoteRowId INTEGER PRIMARY KEY, viewedAt INTEGER NOT NULL);
 
-CREATE INDEX quotes_favorites ON quotes (createdAt) WHERE deleted = 0 AND favorite = 1;
+-- Covering indexes, so that counting passages reads no table rows.
+CREATE INDEX quotes_favorites ON quotes (favorite, createdAt, rowId, bookId)
+WHERE deleted = 0 AND favorite = 1;
+CREATE INDEX books_deleted ON books (id, deleted);
 `;

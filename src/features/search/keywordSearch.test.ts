@@ -97,7 +97,10 @@ describe('matching', () => {
   });
 
   it('resolves for any query', async () => {
-    const database = await createSeededDatabase([book, ...buildQuotes(['sea and 书'])]);
+    const database = await createSeededDatabase([
+      { ...book, authors: ['Sea'] },
+      ...buildQuotes(['sea and 书']),
+    ]);
     await fc.assert(
       fc.asyncProperty(queryWithSyntax, async (query) => {
         await expect(searchLibrary(database, query)).resolves.toBeDefined();
@@ -121,6 +124,32 @@ describe('matched fields', () => {
     const quote = buildQuote({ bookId, text: 'tide', comment: 'On exile', tags: ['sea'] });
     const [group] = await searchRecords([quote], 'tide');
     expect(group?.results[0]?.matchedFields).toEqual([]);
+  });
+});
+
+describe('an author with other terms', () => {
+  it('searches the books by that author', async () => {
+    const otherBook = buildBook({ authors: ['Vera Ashdown'] });
+    const otherQuote = buildQuote({ bookId: otherBook.id, text: 'tide elsewhere' });
+    const records = [otherBook, otherQuote, ...buildQuotes(['tide here', 'moon'])];
+    expect(listExcerpts(await searchRecords(records, 'harte tide'))).toEqual(['tide here']);
+  });
+
+  it('treats the name of a second author as an ordinary term', async () => {
+    const records = [buildBook({ authors: ['Una Power'] }), ...buildQuotes(['on power'])];
+    expect(listExcerpts(await searchRecords(records, 'harte power'))).toEqual(['on power']);
+  });
+
+  it('shows the matching author', async () => {
+    const [group] = await searchRecords(buildQuotes(['tide']), 'tide imogen harte');
+    expect(group?.results[0]?.matchedFields).toMatchObject([
+      { kind: 'author', content: { text: 'Imogen Harte' } },
+    ]);
+  });
+
+  it('prefers passages that contain every term', async () => {
+    const groups = await searchRecords(buildQuotes(['Harte on the tide', 'tide']), 'harte tide');
+    expect(listExcerpts(groups)).toEqual(['Harte on the tide']);
   });
 });
 

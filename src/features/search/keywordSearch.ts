@@ -1,13 +1,25 @@
+import { createAuthorMatchQuery } from '@/database/authorMatchQuery';
 import { createPassageCondition, type PassageFilter } from '@/database/passageRepository';
-import { findMatches, type MatchQuery, type SearchableType } from '@/database/searchRepository';
+import {
+  findMatches,
+  type MatchPage,
+  type MatchQuery,
+  type SearchableType,
+} from '@/database/searchRepository';
 import type { PageRange } from '@/database/sql';
 import { parseIsbn } from '@/domain/isbn';
 import { parseSearchQuery } from '@/domain/searchText';
 import type { SqlReader } from '@/services/SqlDatabase';
 
+import type { RangeFinder } from './highlights';
 import { findMatchRanges } from './matchRanges';
 import { PREVIEW_RESULT_COUNT } from './resultGroups';
-import { readSearchResults, type SearchGroup, type SearchResult } from './searchResults';
+import {
+  addMatchedAuthors,
+  readSearchResults,
+  type SearchGroup,
+  type SearchResult,
+} from './searchResults';
 
 const GROUP_ORDER = ['book', 'crossRef', 'note', 'quote'] as const;
 const BOOK_GROUP_ORDER = ['note', 'quote'] as const;
@@ -25,29 +37,55 @@ export function createPassageMatchQuery(filter: PassageFilter, query: string): M
   return { ...createMatchQuery(filter.type, query), scope: createPassageCondition(filter) };
 }
 
-function readHighlightedResults(
+interface KeywordMatches extends MatchPage {
+  query: MatchQuery;
+  /** True when some of the terms matched the author of each passage's book. */
+  isByAuthor: boolean;
+}
+
+/** When no passage contains every term, the terms that name an author select the books instead. */
+async function findKeywordMatches(
   reader: SqlReader,
-  { type, terms }: MatchQuery,
-  rowIds: readonly number[],
+  query: MatchQuery,
+  page: PageRange,
+): Promise<KeywordMatches> {
+  const matches = await findMatches(reader, query, page);
+  const authorQuery = matches.totalCount === 0 ? await createAuthorMatchQuery(reader, query) : null;
+  if (!authorQuery) return { ...matches, query, isByAuthor: false };
+  return { ...(await findMatches(reader, authorQuery, page)), query, isByAuthor: true };
+}
+
+async function readHighlightedResults(
+  reader: SqlReader,
+  { query, rowIds, isByAuthor }: KeywordMatches,
 ): Promise<SearchResult[]> {
-  return readSearchResults(reader, type, rowIds, (text) => findMatchRanges(text, terms));
+  const findRanges: RangeFinder = (text) => findMatchRanges(text, query.terms);
+  const results = await readSearchResults(reader, query.type, rowIds, findRanges);
+  return isByAuthor ? results.map((result) => addMatchedAuthors(result, findRanges)) : results;
+}
+
+async function readGroup(
+  reader: SqlReader,
+  matches: KeywordMatches,
+  resultCount: number,
+): Promise<SearchGroup> {
+  const rowIds = matches.rowIds.slice(0, resultCount);
+  const results = await readHighlightedResults(reader, { ...matches, rowIds });
+  // A match whose book has not arrived by sync yet has no result.
+  const hiddenCount = rowIds.length - results.length;
+  return { type: matches.query.type, totalCount: matches.totalCount - hiddenCount, results };
 }
 
 async function searchGroups(reader: SqlReader, queries: MatchQuery[]): Promise<SearchGroup[]> {
-  const firstPage = { offset: 0, limit: LAST_GROUP_RESULT_COUNT };
-  const matches = await Promise.all(
-    queries.map(async (query) => ({ query, ...(await findMatches(reader, query, firstPage)) })),
+  const page = { offset: 0, limit: LAST_GROUP_RESULT_COUNT };
+  const allMatches = await Promise.all(
+    queries.map((query) => findKeywordMatches(reader, query, page)),
   );
-  const nonEmptyMatches = matches.filter(({ totalCount }) => totalCount > 0);
-
+  const nonEmptyMatches = allMatches.filter((matches) => matches.totalCount > 0);
   const groups = await Promise.all(
-    nonEmptyMatches.map(async ({ query, totalCount, rowIds }, index) => {
-      const isLast = index === nonEmptyMatches.length - 1;
-      const shownRowIds = isLast ? rowIds : rowIds.slice(0, PREVIEW_RESULT_COUNT);
-      const results = await readHighlightedResults(reader, query, shownRowIds);
-      // A match whose book has not arrived by sync yet has no result.
-      const hiddenCount = shownRowIds.length - results.length;
-      return { type: query.type, totalCount: totalCount - hiddenCount, results };
+    nonEmptyMatches.map((matches) => {
+      const isLast = matches === nonEmptyMatches.at(-1);
+      return readGroup(reader, matches, isLast ? LAST_GROUP_RESULT_COUNT : PREVIEW_RESULT_COUNT);
     }),
   );
   return groups.filter((group) => group.totalCount > 0);
@@ -77,6 +115,9 @@ export async function listKeywordResults(
   query: MatchQuery,
   page: PageRange,
 ): Promise<SearchResult[]> {
-  const { rowIds } = await findMatches(reader, query, page);
-  return readHighlightedResults(reader, query, rowIds);
+  return readHighlightedResults(reader, await findKeywordMatches(reader, query, page));
+}
+
+export async function countKeywordMatches(reader: SqlReader, query: MatchQuery): Promise<number> {
+  return (await findKeywordMatches(reader, query, { offset: 0, limit: 0 })).totalCount;
 }

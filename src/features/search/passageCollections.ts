@@ -41,7 +41,7 @@ export const PASSAGE_COLLECTIONS: Record<CollectionName, PassageCollection> = {
     emptyState: {
       illustration: 'quote',
       title: 'No favourites yet',
-      message: 'Tap the heart on a quote to keep it here.',
+      message: 'Tap the heart on any quote, and you will find it here.',
     },
   },
 };

@@ -6,7 +6,7 @@ import {
   type LabelledBook,
   type SearchableType,
 } from '@/database/searchRepository';
-import { formatBookTitle, joinDetails } from '@/domain/formatting';
+import { formatBookTitle, formatList, joinDetails, STATUS_NAMES } from '@/domain/formatting';
 import { formatLocation } from '@/domain/locations';
 import type { AnnotationType, AnnotationWithBook, BookSummary } from '@/domain/records';
 import type { SqlReader } from '@/services/SqlDatabase';
@@ -27,7 +27,7 @@ const DETAIL_EXCERPT_LENGTH = 80;
 
 /** A field that a result shows only because it matched. */
 export interface MatchedField {
-  kind: 'tag' | 'theme' | 'comment' | 'isbn';
+  kind: 'tag' | 'theme' | 'comment' | 'isbn' | 'author';
   content: TextWithHighlights;
 }
 
@@ -68,12 +68,17 @@ export function createBookResult(book: LabelledBook, findRanges: RangeFinder): S
   const { authors, isbn13, tags, themes } = book;
   const authorsAndIsbn = highlightList([...authors, isbn13 ?? ''], findRanges);
   const labels = highlightList([...tags, ...themes], findRanges);
+  const authorNames = createExcerpt(
+    joinTexts(authorsAndIsbn.slice(0, -1), ', '),
+    DETAIL_EXCERPT_LENGTH,
+  );
+  const status = createPlainText(STATUS_NAMES[book.status]);
   return {
     type: 'book',
     id: book.id,
     book,
     excerpt: createExcerpt(highlightText(formatBookTitle(book), findRanges), EXCERPT_LENGTH),
-    caption: createExcerpt(joinTexts(authorsAndIsbn.slice(0, -1), ', '), DETAIL_EXCERPT_LENGTH),
+    caption: authors.length === 0 ? status : joinTexts([authorNames, status], ' · '),
     matchedFields: [
       ...createMatchedFields('tag', labels.slice(0, tags.length)),
       ...createMatchedFields('theme', labels.slice(tags.length)),
@@ -101,6 +106,11 @@ export function createPassageResult(
   };
 }
 
+export function addMatchedAuthors(result: SearchResult, findRanges: RangeFinder): SearchResult {
+  const fields = createMatchedFields('author', highlightList(result.book.authors, findRanges));
+  return { ...result, matchedFields: [...fields, ...result.matchedFields] };
+}
+
 function createCrossRefResult(
   { crossRef, book, otherBook }: CrossRefWithBooks,
   findRanges: RangeFinder,
@@ -111,7 +121,7 @@ function createCrossRefResult(
     book,
     otherBookId: otherBook.id,
     excerpt: createExcerpt(highlightText(crossRef.comment ?? '', findRanges), EXCERPT_LENGTH),
-    caption: createPlainText(joinDetails([book, otherBook].map(formatBookTitle))),
+    caption: createPlainText(formatList([book, otherBook].map(formatBookTitle))),
     matchedFields: [],
   };
 }

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { countMatches, type MatchQuery } from '@/database/searchRepository';
+import type { MatchQuery } from '@/database/searchRepository';
 import { formatCount } from '@/domain/formatting';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 
 import { ListSummary } from './ListSummary';
 import { SearchResultCard } from './SearchResultCard';
+import { useResultAnnouncement } from '../hooks/useResultAnnouncement';
 import { useScrollReset } from '../hooks/useScrollReset';
-import { listKeywordResults } from '../keywordSearch';
+import { countKeywordMatches, listKeywordResults } from '../keywordSearch';
 import type { SearchResult } from '../searchResults';
 
 interface MatchListProps {
@@ -26,9 +27,10 @@ export function MatchList({ query, noMatchesState }: MatchListProps): ReactEleme
   );
   const { data: matchCount } = useDatabaseQuery(
     ['keywordMatchCount', query],
-    (database) => countMatches(database, query),
+    (database) => countKeywordMatches(database, query),
     { keepsPreviousData: true },
   );
+  useResultAnnouncement(matchCount === 0 ? 'No matches' : null);
 
   return (
     <ScreenList
@@ -38,9 +40,7 @@ export function MatchList({ query, noMatchesState }: MatchListProps): ReactEleme
       renderItem={({ item }) => <SearchResultCard result={item} />}
       onEndReached={results.loadNextPage}
       ListHeaderComponent={
-        matchCount === undefined ? null : (
-          <ListSummary text={formatCount(matchCount, 'match', 'matches')} />
-        )
+        matchCount ? <ListSummary text={formatCount(matchCount, 'match', 'matches')} /> : null
       }
       ListEmptyComponent={<QueryFallback query={results}>{noMatchesState}</QueryFallback>}
     />

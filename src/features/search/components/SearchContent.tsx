@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
 
-import { IdleContent } from './idle/IdleContent';
 import { KeywordResults } from './KeywordResults';
 import { NoMatchesState } from './NoMatchesState';
+import { ScrollBody } from './ScrollBody';
 import type { Search } from '../hooks/useSearch';
+import { ThematicResults } from '../thematic/components/ThematicResults';
 
 function NoKeywordMatches({ search }: { search: Search }): ReactElement {
   if (!search.isThematicAvailable) return <NoMatchesState />;
@@ -20,19 +21,35 @@ function NoKeywordMatches({ search }: { search: Search }): ReactElement {
   );
 }
 
-/** The body of the Search tab. Each view scrolls by itself. */
-export function SearchContent({ search }: { search: Search }): ReactElement {
+interface SearchContentProps {
+  search: Search;
+  /** Limits the search to the notes and quotes of this book. */
+  bookId?: string;
+  idleContent: ReactElement;
+}
+
+/** What lies under the SearchToolbar. Each view scrolls by itself. */
+export function SearchContent({ search, bookId, idleContent }: SearchContentProps): ReactElement {
   const { view } = search;
   switch (view.kind) {
     case 'idle':
-      return <IdleContent search={search} />;
+      return <ScrollBody>{idleContent}</ScrollBody>;
     case 'keyword':
-    case 'thematic':
       return (
         <KeywordResults
           query={view.query}
+          bookId={bookId}
           noMatchesState={<NoKeywordMatches search={search} />}
           onOpenResult={search.saveSearch}
+        />
+      );
+    case 'thematic':
+      return (
+        <ThematicResults
+          query={view.query}
+          bookId={bookId}
+          onOpenResult={search.saveSearch}
+          onUseKeyword={() => search.setMode('keyword')}
         />
       );
   }

@@ -3,11 +3,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { BookCover } from '@/components/books/BookCover';
-import { StatusBadge } from '@/components/books/StatusBadge';
 import { Touchable } from '@/components/controls/Touchable';
 import { Card } from '@/components/layout/Card';
 import { Stack } from '@/components/layout/Stack';
-import { formatQuoteText, STATUS_NAMES } from '@/domain/formatting';
+import { formatQuoteText } from '@/domain/formatting';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useLayout } from '@/themes/layout';
 import { SPACING } from '@/themes/tokens';
@@ -30,7 +29,13 @@ const EXCERPT_VARIANTS = {
   note: 'body',
   quote: 'quote',
 } as const;
-const FIELD_NAMES = { tag: 'Tag', theme: 'Theme', comment: 'Comment', isbn: 'ISBN' };
+const FIELD_NAMES = {
+  tag: 'Tag',
+  theme: 'Theme',
+  comment: 'Comment',
+  isbn: 'ISBN',
+  author: 'Author',
+};
 
 function formatExcerpt({ type, excerpt }: SearchResult): TextWithHighlights {
   if (type !== 'quote') return excerpt;
@@ -42,11 +47,12 @@ function formatMatchedField({ kind, content }: MatchedField): TextWithHighlights
   return joinTexts([createPlainText(FIELD_NAMES[kind]), content], ': ');
 }
 
-function describeResult({ type, book, excerpt, caption, matchedFields }: SearchResult): string {
-  const texts = [excerpt, caption, ...matchedFields.map(formatMatchedField)].map(
-    ({ text }) => text,
-  );
-  return [...texts, type === 'book' && STATUS_NAMES[book.status]].filter(Boolean).join(', ');
+function describeResult({ excerpt, caption, matchedFields }: SearchResult): string {
+  const parts = [excerpt, caption, ...matchedFields.map(formatMatchedField)];
+  return parts
+    .map(({ text }) => text)
+    .filter(Boolean)
+    .join(', ');
 }
 
 interface SearchResultCardProps {
@@ -102,7 +108,6 @@ export function SearchResultCard({ result, onOpen, footer }: SearchResultCardPro
               content={formatMatchedField(field)}
             />
           ))}
-          {result.type === 'book' && <StatusBadge status={book.status} />}
         </Stack>
       </Touchable>
       {footer ? (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
-import { joinDetails } from '@/domain/formatting';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { MatchList } from '../components/MatchList';
@@ -13,7 +12,7 @@ import { GROUP_NAMES } from '../resultGroups';
 export function AllMatchesScreen({ route }: ScreenProps<'AllMatches'>): ReactElement {
   const { type, query } = route.params;
   return (
-    <Screen title={joinDetails([GROUP_NAMES[type].title, query])} isScrollable={false}>
+    <Screen title={`${GROUP_NAMES[type].title} with “${query}”`} isScrollable={false}>
       <MatchList query={createMatchQuery(type, query)} noMatchesState={<NoMatchesState />} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 
 import { DailyQuoteSlip } from './DailyQuoteSlip';
+import { RelatedPassagesExpander } from './RelatedPassagesExpander';
 import { useDailyQuote } from '../../hooks/useDailyQuote';
 import { usePassageCounts } from '../../hooks/usePassageCounts';
 import { PASSAGE_COLLECTIONS } from '../../passageCollections';
@@ -33,7 +34,10 @@ export function DailyQuoteSection(): ReactElement {
       }
     >
       {query.data ? (
-        <DailyQuoteSlip {...query.data} />
+        <>
+          <DailyQuoteSlip {...query.data} />
+          <RelatedPassagesExpander quote={query.data.annotation} />
+        </>
       ) : (
         <QueryFallback query={query} skeleton={<SkeletonCards count={1} />}>
           <Card>

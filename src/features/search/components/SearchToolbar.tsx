@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { SearchField } from '@/components/fields/SearchField';
+
+import type { Search } from '../hooks/useSearch';
+import { ThematicUnavailableNotice } from '../thematic/components/ThematicUnavailableNotice';
+
+interface SearchToolbarProps {
+  search: Search;
+  label: string;
+  placeholder: string;
+  autoFocus?: boolean;
+}
+
+export function SearchToolbar({ search, ...fieldProps }: SearchToolbarProps): ReactElement {
+  return (
+    <>
+      <SearchField
+        value={search.text}
+        onChangeText={search.setText}
+        onFocus={search.markFieldFocused}
+        onSubmitEditing={search.saveSearch}
+        {...fieldProps}
+      />
+      <SegmentedControl
+        options={[
+          { value: 'keyword', label: 'Keyword' },
+          { value: 'thematic', label: 'Thematic', disabled: !search.isThematicAvailable },
+        ]}
+        value={search.mode}
+        onChange={search.setMode}
+      />
+      <ThematicUnavailableNotice />
+    </>
+  );
+}
