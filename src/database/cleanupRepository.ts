@@ -1,8 +1,11 @@
 import type { SqlReader } from '@/services/SqlDatabase';
 
 import type { Database, Transaction } from './Database';
+import { readMetadata, writeMetadata } from './metadata';
 import { SEARCH_TABLE_NAMES } from './recordIndexes';
 import { JSON_LIST } from './sql';
+
+const PERIODIC_COMPACTION_KEY = 'periodicCompactionAt';
 
 type CleanupKind = 'compaction' | 'purgedText' | 'userCover' | 'cachedCover';
 
@@ -19,6 +22,21 @@ export function listCleanupTasks(reader: SqlReader, kind: CleanupKind): Promise<
 
 export function queueCompaction(transaction: Transaction): Promise<void> {
   return transaction.run(`REPLACE INTO cleanupTasks (kind, subject) VALUES ('compaction', '')`);
+}
+
+/** Queues a compaction once every `intervalMs`, counted from the first call. */
+export async function queuePeriodicCompaction(
+  transaction: Transaction,
+  intervalMs: number,
+): Promise<void> {
+  const now = transaction.getNow();
+  const lastQueuedAt = await readMetadata(transaction, PERIODIC_COMPACTION_KEY);
+  if (lastQueuedAt !== null) {
+    // The clock may have been set back since.
+    if (Math.abs(now - Number(lastQueuedAt)) < intervalMs) return;
+    await queueCompaction(transaction);
+  }
+  await writeMetadata(transaction, PERIODIC_COMPACTION_KEY, String(now));
 }
 
 /** A task that was queued again after `tasks` were listed has a new sequence, so it stays. */

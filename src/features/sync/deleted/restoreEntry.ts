@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { restoreBooks } from '@/database/bookDeletion';
+import { getBookSummary } from '@/database/bookRepository';
 import { linkBooks } from '@/database/crossRefRepository';
 import type { Transaction } from '@/database/Database';
 import {
@@ -21,11 +22,17 @@ import { createMergeResolver } from '../engine/merges';
 
 export const RECOVERY_BOOK_TITLE = 'Recovered notes';
 
+/** Unlike restoreBooks, this also covers an undone import and a book that is no longer deleted. */
 async function restoreBookWithContents(transaction: Transaction, bookId: string): Promise<void> {
-  // restoreBooks omits the contents of an undone import, and of a book that is no longer deleted.
   const contents = await listDeletedWithBooks(transaction, [bookId]);
   const annotations = contents.filter((record) => record.type !== 'crossRef');
   await saveRecords(transaction, annotations.map(markRestored), 'reader');
+  for (const crossRef of contents.filter((record) => record.type === 'crossRef')) {
+    const otherBookId = crossRef.fromBookId === bookId ? crossRef.toBookId : crossRef.fromBookId;
+    if (await getBookSummary(transaction, otherBookId)) {
+      await saveRecords(transaction, [markRestored(crossRef)], 'reader');
+    }
+  }
   await restoreBooks(transaction, [bookId]);
 }
 

@@ -1,4 +1,8 @@
-import { clearCleanupTasks, listCleanupTasks } from '@/database/cleanupRepository';
+import {
+  clearCleanupTasks,
+  listCleanupTasks,
+  queuePeriodicCompaction,
+} from '@/database/cleanupRepository';
 import type { RecordRowKey } from '@/database/pendingChangeRepository';
 import {
   listFileRecordKeys,
@@ -13,8 +17,12 @@ import { MAX_FILE_RECORD_COUNT } from './fileFormat';
 import { writeRecordFile } from './push';
 import type { SyncRun } from './SyncContext';
 
+const DAY_MS = 86_400_000;
+
 /** Lets a replacement reach the other devices before the files that it replaces are deleted. */
-export const GRACE_PERIOD_MS = 24 * 60 * 60 * 1000;
+export const GRACE_PERIOD_MS = DAY_MS;
+/** Bounds the time for which overwritten text stays in the cloud. */
+export const COMPACTION_INTERVAL_MS = 7 * DAY_MS;
 export const MAX_SMALL_FILE_COUNT = 40;
 
 function isSmallFile({ recordCount }: KnownFile): boolean {
@@ -64,12 +72,15 @@ async function groupFiles(run: SyncRun, files: readonly KnownFile[]): Promise<Fi
 }
 
 /**
- * Replaces small files once there are too many, and after a purge every file that holds an outdated
- * version. A file becomes obsolete only after this device has written all of its records again, so
- * two devices that compact at once never each rely on a file that the other deletes.
+ * Replaces small files once there are too many and, after a purge or COMPACTION_INTERVAL_MS, every
+ * file that holds an outdated version. A file becomes obsolete only after this device has written
+ * all of its records again, so two devices never each rely on a file that the other deletes.
  */
 export async function compactFiles(run: SyncRun): Promise<void> {
   const { database } = run;
+  await database.runTransaction((transaction) =>
+    queuePeriodicCompaction(transaction, COMPACTION_INTERVAL_MS),
+  );
   const tasks = await listCleanupTasks(database, 'compaction');
   const outdatedNames = new Set(tasks.length > 0 ? await listOutdatedFileNames(database) : []);
   const files = (await listKnownFiles(database)).filter(({ obsoleteAt }) => obsoleteAt === null);

@@ -1,7 +1,8 @@
 import { queueCompaction } from '@/database/cleanupRepository';
+import { listKnownFiles } from '@/database/syncFileRepository';
 import { CloudStorageError } from '@/services/CloudStorage';
 
-import { deleteCloudFile } from './cloudFiles';
+import { deleteCloudFile, readCloudFile } from './cloudFiles';
 import { compactFiles, deleteExpiredFiles } from './compaction';
 import { markUnusedCoversObsolete, pullCovers, pushCovers } from './covers';
 import { isCoverFile, isNewerFormatFile, isRecordFile } from './fileFormat';
@@ -64,7 +65,13 @@ export async function emptyStorage(context: SyncContext): Promise<void> {
 
   await pullNewFiles(run);
   await pullCovers(run);
-  for (const name of names) {
-    if (isRecordFile(name) || isCoverFile(name)) await deleteCloudFile(run, name);
+  const appliedNames = new Set((await listKnownFiles(run.database)).map(({ name }) => name));
+  for (const name of names.filter(isRecordFile)) {
+    if (appliedNames.has(name) || (await readCloudFile(run, name)).status === 'damaged') {
+      await deleteCloudFile(run, name);
+    }
   }
+  // A record file that could not be read stays for the next attempt, and may need these covers.
+  if ([...run.fileNames].some(isRecordFile)) return;
+  for (const name of names.filter(isCoverFile)) await deleteCloudFile(run, name);
 }

@@ -7,12 +7,15 @@ import { useDatabase } from '@/hooks/useDatabase';
 import { useDisclosure, type Disclosure } from '@/hooks/useDisclosure';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useWriteAction } from '@/hooks/useWriteAction';
+import { useServices } from '@/services/useServices';
+import { usePersistedStore } from '@/stores/persistedStore';
 import { showToast } from '@/stores/toasts';
 
 import { listDeletedEntries, type DeletedEntry } from '../deleted/deletedEntries';
 import { describeEntry } from '../deleted/describeEntry';
 import { purgeEntries } from '../deleted/purgeEntries';
 import { restoreEntry } from '../deleted/restoreEntry';
+import { syncSettingsStore } from '../syncSettingsStore';
 
 /** The keys are fixed when the dialog opens, so an entry that arrives afterwards is not purged. */
 interface PurgeRequest {
@@ -26,7 +29,7 @@ interface RecentlyDeleted {
   selectedEntry: DeletedEntry | null;
   entrySheet: Disclosure;
   purgeDialog: Disclosure;
-  purgeSubject: string;
+  purgeMessage: string;
   selectEntry: (entry: DeletedEntry) => void;
   restore: Action<[entry: DeletedEntry]>;
   requestPurge: (entry: DeletedEntry) => void;
@@ -34,9 +37,23 @@ interface RecentlyDeleted {
   confirmPurge: Action;
 }
 
+/** Says where a purge reaches under the present sync settings. */
+function usePurgeScope(): string {
+  const { defaultStorage } = useServices().personalCloud;
+  const [{ enabled, lastSyncAt, directory }] = usePersistedStore(syncSettingsStore);
+  if (defaultStorage.kind === 'autoBackup' && !directory) {
+    return enabled ? 'this phone and its backup' : 'this phone';
+  }
+  if (enabled) return 'all your devices';
+  return lastSyncAt === null
+    ? 'this phone'
+    : 'this phone, and everywhere else once sync is on again';
+}
+
 export function useRecentlyDeleted(): RecentlyDeleted {
   const database = useDatabase();
   const entries = usePagedQuery(['deletedEntries'], listDeletedEntries);
+  const purgeScope = usePurgeScope();
   const entrySheet = useDisclosure();
   const purgeDialog = useDisclosure();
   const [selectedEntry, setSelectedEntry] = useState<DeletedEntry | null>(null);
@@ -68,7 +85,7 @@ export function useRecentlyDeleted(): RecentlyDeleted {
     selectedEntry,
     entrySheet,
     purgeDialog,
-    purgeSubject: purgeRequest.subject,
+    purgeMessage: `${purgeRequest.subject} will be removed from ${purgeScope}. This cannot be undone.`,
     restore,
     requestPurgeAll,
     confirmPurge,

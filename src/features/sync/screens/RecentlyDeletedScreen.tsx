@@ -84,7 +84,7 @@ export function RecentlyDeletedScreen(): ReactElement {
       <ConfirmDialog
         icon={Delete02Icon}
         title="Delete forever?"
-        message={`${model.purgeSubject} will be removed from all your devices. This cannot be undone.`}
+        message={model.purgeMessage}
         confirmLabel="Delete"
         onConfirm={model.confirmPurge.run}
         isOpen={model.purgeDialog.isOpen}
