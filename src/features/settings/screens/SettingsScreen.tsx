@@ -1,4 +1,5 @@
 import FileImportIcon from '@hugeicons/core-free-icons/FileImportIcon';
+import FolderOpenIcon from '@hugeicons/core-free-icons/FolderOpenIcon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import PaintBoardIcon from '@hugeicons/core-free-icons/PaintBoardIcon';
 import type { ReactElement } from 'react';
@@ -7,6 +8,10 @@ import { ListCard } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import {
+  ExportCsvSettingsRow,
+  ExportMarkdownSettingsRow,
+} from '@/features/export/components/ExportSettingsRows';
 import { ResearchLinksSettingsRow } from '@/features/research/components/ResearchLinksSettingsRow';
 import { CoverSettingsSection } from '@/features/scanner/components/CoverSettingsSection';
 import { RecentlyDeletedSettingsRow } from '@/features/sync/components/RecentlyDeletedSettingsRow';
@@ -40,6 +45,13 @@ export function SettingsScreen(): ReactElement {
             icon={FileImportIcon}
             title="Import"
             onPress={() => navigation.navigate('Import')}
+          />
+          <ExportCsvSettingsRow />
+          <ExportMarkdownSettingsRow />
+          <ListRow
+            icon={FolderOpenIcon}
+            title="Back up and restore"
+            onPress={() => navigation.navigate('Backup')}
           />
           <RecentlyDeletedSettingsRow />
         </ListCard>

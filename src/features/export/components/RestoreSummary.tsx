@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { Stack } from '@/components/layout/Stack';
+import { formatCount } from '@/domain/formatting';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { ChangeList, hasChanges } from './ChangeList';
+import type { RestoreResult } from '../backup/restoreBackup';
+
+function describeResult(result: RestoreResult): { title: string; message: string } {
+  if (!hasChanges(result) && result.coverCount === 0) {
+    return { title: 'Nothing new to restore', message: 'Your library is unchanged.' };
+  }
+  const covers = result.coverCount > 0 ? `, with ${formatCount(result.coverCount, 'cover')}` : '';
+  return { title: 'Backup restored', message: `It is now part of your notebook${covers}.` };
+}
+
+export function RestoreSummary({ result }: { result: RestoreResult }): ReactElement {
+  const navigation = useAppNavigation();
+  const { title, message } = describeResult(result);
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <Screen
+      title="Restore"
+      kind="form"
+      footer={
+        <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Library' })} />
+      }
+    >
+      <Stack>
+        <EmptyState illustration="shelf" title={title} message={message} />
+        {hasChanges(result) && <ChangeList changes={result} stage="done" />}
+      </Stack>
+    </Screen>
+  );
+}

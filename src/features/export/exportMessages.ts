@@ -1,0 +1,54 @@
+import { formatCount, formatList } from '@/domain/formatting';
+import { RECORD_TYPES, type LibraryRecord, type RecordType } from '@/domain/records';
+
+import { MAX_ARCHIVE_BYTES, MEGABYTE, type RejectionReason } from './backup/backupFormat';
+
+type RecordCounts = Record<RecordType, number>;
+
+const RECORD_NAMES: Record<RecordType, string> = {
+  book: 'book',
+  note: 'note',
+  quote: 'quote',
+  crossRef: 'cross-reference',
+  researchLink: 'research link',
+};
+
+export const SIZE_LIMIT_TEXT = `${MAX_ARCHIVE_BYTES / MEGABYTE} MB`;
+
+export const REJECTION_MESSAGES: Record<RejectionReason, { title: string; explanation: string }> = {
+  notBackup: {
+    title: 'This is not an Endleaf backup',
+    explanation: 'A backup is a zip file whose name starts with “endleaf-backup”.',
+  },
+  damaged: {
+    title: 'This backup is damaged',
+    explanation: 'Part of it is missing or has been altered. Copy it again, or try an earlier one.',
+  },
+  tooLarge: {
+    title: 'That file is too large to restore',
+    explanation: `A backup holds at most ${SIZE_LIMIT_TEXT}, zipped or unzipped.`,
+  },
+  newerVersion: {
+    title: 'This backup needs a newer Endleaf',
+    explanation: 'Update the app, then restore it again.',
+  },
+};
+
+export function countRecordsByType(records: readonly LibraryRecord[]): RecordCounts {
+  const counts = { book: 0, note: 0, quote: 0, crossRef: 0, researchLink: 0 };
+  for (const { type } of records) counts[type] += 1;
+  return counts;
+}
+
+/** For example "2 books and 1 quote". Omits counts of zero. */
+export function describeCounts(counts: Partial<RecordCounts>): string {
+  const phrases = RECORD_TYPES.flatMap((type) => {
+    const count = counts[type];
+    return count ? [formatCount(count, RECORD_NAMES[type])] : [];
+  });
+  return formatList(phrases);
+}
+
+export function describeRecords(records: readonly LibraryRecord[]): string {
+  return describeCounts(countRecordsByType(records));
+}
