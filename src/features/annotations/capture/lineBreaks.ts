@@ -50,13 +50,20 @@ function isVerse(rows: readonly TextFragment[]): boolean {
   );
 }
 
+function isParagraphStart(rows: readonly TextFragment[], index: number): boolean {
+  if (hasLowerCaseStart(rows[index]?.text ?? '')) return false;
+  // A full stop is easily misread, so both signs together outweigh a missing one.
+  return isMidSentence(rows, index)
+    ? isIndented(rows, index) && isEarlyBreak(rows, index)
+    : isIndented(rows, index) || isEarlyBreak(rows, index);
+}
+
 /** Returns the break before each of `rows`, which are the body of one column. */
 export function classifyLineBreaks(rows: readonly TextFragment[]): LineBreak[] {
   const isVerseColumn = isVerse(rows);
   return rows.map((_row, index) => {
     if (hasGapAbove(rows, index)) return 'paragraph';
     if (isVerseColumn) return 'verse';
-    if (isMidSentence(rows, index)) return 'wrap';
-    return isIndented(rows, index) || isEarlyBreak(rows, index) ? 'paragraph' : 'wrap';
+    return isParagraphStart(rows, index) ? 'paragraph' : 'wrap';
   });
 }

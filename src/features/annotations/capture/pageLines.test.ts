@@ -154,6 +154,10 @@ describe('page number', () => {
     expect([lines.at(0)?.pageNumber, lines.at(-2)?.pageNumber]).toEqual(['8', '9']);
   });
 
+  it('is outside the body when it was misread as letters', () => {
+    expect(createPageLines(buildRecognizedLines([...BODY, '', 'lo8'])).at(-1)?.isBody).toBe(false);
+  });
+
   it('is outside the body, like the running head', () => {
     const lines = createPageLines(buildRecognizedLines(['THE SALT REGENT', '', ...BODY, '', '41']));
     expect(lines.filter(({ isBody }) => isBody).map(({ text }) => text)).toEqual(BODY);
@@ -168,6 +172,11 @@ describe('line breaks', () => {
       'is made in stone to strangers.',
     ];
     expect(listBreaks(rows)).toEqual(['wrap', 'paragraph', 'wrap']);
+  });
+
+  it('starts a paragraph although the full stop before it was misread', () => {
+    const rows = [...BODY, 'at last,', '  A harbour is a promise in stone.'];
+    expect(listBreaks(rows).at(-1)).toBe('paragraph');
   });
 
   it('starts a paragraph after a gap', () => {

@@ -6,6 +6,8 @@ import { arrangeInReadingOrder } from './readingOrder';
 import { hasSentenceEnd } from './sentences';
 import { createTextFragments, type TextFragment } from './textFragments';
 
+const MAX_MISREAD_NUMBER_LENGTH = 3;
+
 /** One printed line of a photographed page. */
 export interface PageLine {
   text: string;
@@ -23,10 +25,11 @@ function findMarginRow(rows: readonly TextFragment[], edge: 'top' | 'bottom'): T
   if (parseBarePageNumber(row.text) !== null) return row;
   if (!hasGapAbove(rows, edge === 'top' ? 1 : rows.length - 1)) return null;
 
-  const isUpperCase = row.text === row.text.toUpperCase();
+  if (row.text === row.text.toUpperCase()) return row;
   // A footnote also starts with a number, but is a sentence.
-  const isNumbered = parseRunningHeadNumber(row.text) !== null && !hasSentenceEnd(row.text);
-  return isUpperCase || isNumbered ? row : null;
+  if (hasSentenceEnd(row.text)) return null;
+  const isMisreadNumber = row.text.length <= MAX_MISREAD_NUMBER_LENGTH;
+  return isMisreadNumber || parseRunningHeadNumber(row.text) !== null ? row : null;
 }
 
 /** The footer comes first, because a number above the first page of a chapter is the chapter's. */

@@ -21,8 +21,9 @@ export function LineList({ page, onToggle, onSelectRange }: LineListProps): Reac
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      {page.lines.map(({ text }, index) => {
+      {page.lines.map(({ text, breakBefore }, index) => {
         const isSelected = page.selectedIndexes.includes(index);
+        const hasDivider = index > 0 && breakBefore === 'paragraph';
         return (
           <Touchable
             key={index}
@@ -33,7 +34,7 @@ export function LineList({ page, onToggle, onSelectRange }: LineListProps): Reac
             onLongPress={() => onSelectRange(index)}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={() => onSelectRange(index)}
-            style={[styles.row, isSelected && styles.selectedRow]}
+            style={[styles.row, hasDivider && styles.dividedRow, isSelected && styles.selectedRow]}
           >
             <CheckMark isChecked={isSelected} />
             <Text
@@ -60,6 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
+  dividedRow: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
   selectedRow: { backgroundColor: colors.primaryContainer },
   text: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { Row, Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
@@ -30,6 +31,8 @@ import type { QuoteCapture } from '../../hooks/useQuoteCapture';
 /** On a shorter screen the preview follows the lines, instead of being pinned under them. */
 const MIN_PINNED_PREVIEW_SCREEN_HEIGHT = 660;
 const PINNED_PREVIEW_HEIGHT_RATIO = 0.22;
+const INSTRUCTION =
+  'Tap each line you want. For a longer passage, tap its first line and hold its last.';
 
 interface BulkAction {
   label: string;
@@ -59,7 +62,7 @@ export function LineSelector({ capture, page, onFinish }: LineSelectorProps): Re
 
   const toolbar = (
     <Row style={styles.toolbar}>
-      <Text variant="caption" color="onSurfaceVariant">
+      <Text variant="caption" color="onSurfaceVariant" maxScale={1.4}>
         {`${page.selectedIndexes.length} of ${lineCountText} selected`}
       </Text>
       <Button
@@ -71,7 +74,8 @@ export function LineSelector({ capture, page, onFinish }: LineSelectorProps): Re
   );
   const footer = (
     <>
-      {isPreviewPinned && (
+      {isPreviewPinned && !hasSelection && <Notice message={INSTRUCTION} />}
+      {isPreviewPinned && hasSelection && (
         <PassagePreview capture={capture} maxHeight={height * PINNED_PREVIEW_HEIGHT_RATIO} />
       )}
       <ButtonRow>
@@ -93,6 +97,7 @@ export function LineSelector({ capture, page, onFinish }: LineSelectorProps): Re
   return (
     <Screen title="Choose the lines to keep" toolbar={toolbar} footer={footer}>
       <Stack gap="sm">
+        {!isPreviewPinned && <Notice message={INSTRUCTION} />}
         <LineList
           page={page}
           onToggle={(index) => changeSelection((current) => toggleLine(current, index))}
@@ -106,7 +111,7 @@ export function LineSelector({ capture, page, onFinish }: LineSelectorProps): Re
           onPress={capture.photographNextPage}
         />
       </Stack>
-      {!isPreviewPinned && <PassagePreview capture={capture} />}
+      {!isPreviewPinned && hasSelection && <PassagePreview capture={capture} />}
     </Screen>
   );
 }

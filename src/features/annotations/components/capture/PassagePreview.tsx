@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { QuoteSlip } from '@/components/annotations/QuoteSlip';
 import { Button } from '@/components/controls/Button';
-import { Notice } from '@/components/feedback/Notice';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/Text';
 import { formatLocation } from '@/domain/locations';
@@ -20,11 +19,6 @@ interface PassagePreviewProps {
 export function PassagePreview({ capture, maxHeight }: PassagePreviewProps): ReactElement {
   const { passage, hasPartialSentences, isTrimmedToSentences, toggleSentenceTrimming } = capture;
   const scrollViewRef = useRef<ScrollView>(null);
-  if (passage.text === '')
-    return (
-      <Notice message="Tap each line you want. For a longer passage, tap its first line and hold its last." />
-    );
-
   const trimButton = hasPartialSentences && (
     <Button
       variant="text"
