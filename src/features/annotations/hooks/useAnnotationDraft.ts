@@ -35,3 +35,14 @@ export function useAnnotationDraft({ type, bookId, annotationId }: DraftTarget):
       }),
   };
 }
+
+/** Returns a function that removes the drafts of the given notes, quotes and books. */
+export function useDiscardDrafts(): (recordIds: readonly string[]) => void {
+  const [, updateStore] = usePersistedStore(draftStore);
+  return (recordIds) => {
+    const draftKeys = new Set(recordIds.flatMap((id) => [id, `note:${id}`, `quote:${id}`]));
+    updateStore(({ drafts }) => ({
+      drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => !draftKeys.has(key))),
+    }));
+  };
+}
