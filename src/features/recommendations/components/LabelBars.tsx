@@ -32,7 +32,11 @@ export function LabelBars({ labels }: { labels: readonly PortraitLabel[] }): Rea
         return (
           <Stack key={name} gap="xs" accessible aria-label={`${name}, ${countText}`}>
             <Row>
-              <Text variant="caption" numberOfLines={2} style={styles.name}>
+              <Text
+                variant="caption"
+                numberOfLines={2}
+                style={[styles.name, !isLargeText && styles.nameColumn]}
+              >
                 {name}
               </Text>
               {!isLargeText && bar}
@@ -48,4 +52,8 @@ export function LabelBars({ labels }: { labels: readonly PortraitLabel[] }): Rea
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 4 }, bar: { flex: 5 } });
+const styles = StyleSheet.create({
+  name: { flex: 4 },
+  nameColumn: { maxWidth: 160 },
+  bar: { flex: 5 },
+});

@@ -10,7 +10,7 @@ export const SUBJECT_ALIASES = {
   spirituality:
     'spiritual, buddhism, mindfulness, meditation, mysticism, taoism, the soul, zen, yoga',
   psychology:
-    'psych, human behaviour, psychoanalysis, decision making, cognition, emotions, cognitive bias, personality, dreams',
+    'psych, human behaviour, psychoanalysis, decision making, cognition, emotions, cognitive bias, cognitive biases, personality, dreams',
   neuroscience: 'brain, neurology, the mind, cognitive science, consciousness, perception',
   science: 'popular science, pop science, pop sci, scientists, chemistry, history of science',
   physics: 'quantum, relativity, particles',
@@ -55,5 +55,6 @@ export const SUBJECT_ALIASES = {
     'nature writing, natural history, wilderness, outdoors, landscape, plants, gardens, trees, forests, rivers, mountains, gardening',
   environment: 'climate, ecology, conservation, sustainability, pollution',
   animals: 'wildlife, dogs, cats, horses, pets, birds, insects',
-  sport: 'sports, athletes, running, baseball, soccer, cricket, cycling, football, tennis, boxing',
+  sport:
+    'sports, athletes, running, baseball, soccer, cricket, cycling, marathon, racing, football, tennis, boxing',
 };
