@@ -13,7 +13,7 @@ export const coverUrlSchema = z.url({ protocol: /^https?$/ }).max(MAX_URL_LENGTH
 /** What a lookup tier knows about an edition. A missing or invalid detail becomes unknown. */
 export const bookMetaSchema = z.object({
   /** Empty when the tier has only other details, such as the cover. */
-  title: textSchema,
+  title: textSchema.nullish().transform((title) => title ?? ''),
   authors: z
     .array(textSchema)
     .max(MAX_AUTHOR_COUNT)

@@ -4,7 +4,7 @@ import {
   type BarcodeSettings,
   type PermissionResponse,
 } from 'expo-camera';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
@@ -51,7 +51,14 @@ function convertPermission({ granted, status, canAskAgain }: PermissionResponse)
   return canAskAgain ? 'denied' : 'blocked';
 }
 
+/** expo-camera's directory keeps a photo when the app is killed before deletePhoto runs. */
+function deleteAbandonedPhotos(): void {
+  const directory = new Directory(Paths.cache, 'Camera');
+  if (directory.exists) directory.delete();
+}
+
 export function createExpoCamera(): Camera {
+  deleteAbandonedPhotos();
   return {
     View: ExpoCameraView,
     getPermission: async () => convertPermission(await ExpoCamera.getCameraPermissionsAsync()),

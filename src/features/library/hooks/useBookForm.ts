@@ -55,9 +55,9 @@ export function useBookForm({ book, scan }: BookFormSubject): BookForm {
 
   /** A cover lookup that has not finished by Save continues in the background. */
   async function saveCoverLookup(transaction: Transaction, bookId: string): Promise<void> {
-    const isUnfinished = [autofill.detailsLookup.state, coverState].some(
-      ({ kind }) => kind === 'loading' || kind === 'failed',
-    );
+    const { kind } = autofill.detailsLookup.state;
+    const isUnfinished =
+      kind !== 'idle' && kind !== 'notFound' && coverState.kind !== 'unavailable';
     if (cover.fetchedCover) await setCachedCover(transaction, bookId, cover.fetchedCover.path);
     else if (isUnfinished) await requestCover(transaction, bookId);
   }

@@ -1,0 +1,69 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildBook } from '@test/builders';
+import { createTestServices } from '@test/createTestServices';
+import { seedRecords } from '@test/fakes/inMemoryDatabase';
+import { SAMPLE_CODES } from '@test/fakes/sampleCodes';
+import { pressButton, pressControl, pressTab, renderApp } from '@test/renderApp';
+import { buildPendingBook } from '@test/scanning';
+
+const IMPORTED_BOOK = buildBook({ source: 'import', isbn13: SAMPLE_CODES.tier2 });
+
+describe('pending books', () => {
+  it('are looked up at launch', async () => {
+    await renderApp({ records: [buildPendingBook(SAMPLE_CODES.tier2)] });
+
+    expect(await screen.findByRole('button', { name: /^The Glass Meridian/ })).toBeOnTheScreen();
+  });
+
+  it('ask for a title when no tier knows them', async () => {
+    await renderApp({ records: [buildPendingBook(SAMPLE_CODES.unknown)] });
+
+    await pressButton('Add title');
+
+    expect(await screen.findByLabelText('ISBN')).toHaveDisplayValue(SAMPLE_CODES.unknown);
+  });
+
+  it('can be retried from Book detail after a failure', async () => {
+    const services = createTestServices();
+    services.lookupProviders[0].lookupIsbn.mockRejectedValueOnce(new Error('status 503'));
+    await renderApp({ services, records: [buildPendingBook(SAMPLE_CODES.tier2)] });
+    await pressButton(/^ISBN/);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('heading', { name: 'The Glass Meridian' })).toBeOnTheScreen();
+  });
+});
+
+describe('missing covers', () => {
+  it('are fetched once the reader agrees', async () => {
+    await renderApp({ records: [IMPORTED_BOOK] });
+    await pressTab('Settings');
+
+    await pressButton('Fetch covers');
+
+    expect(await screen.findByText('Covers fetched.')).toBeOnTheScreen();
+  });
+
+  it('can be retried after a failure', async () => {
+    const { services } = await renderApp({ records: [IMPORTED_BOOK] });
+    services.coverDownloader.downloadCover.mockRejectedValueOnce(new Error('status 503'));
+    await pressTab('Settings');
+    await pressButton('Fetch covers');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Covers fetched.')).toBeOnTheScreen();
+  });
+
+  it('are fetched for later books with Always fetch covers', async () => {
+    const { services, database } = await renderApp();
+    await pressTab('Settings');
+    await pressControl('switch', 'Always fetch covers');
+
+    await seedRecords(database, [IMPORTED_BOOK]);
+
+    await waitFor(() => expect(services.coverDownloader.downloadCover).toHaveBeenCalled());
+  });
+});

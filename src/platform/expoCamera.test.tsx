@@ -1,0 +1,82 @@
+import { render, screen } from '@testing-library/react-native';
+import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
+import { createRef } from 'react';
+
+import type { CameraHandle, CameraViewProps } from '@/services/Camera';
+
+import { createExpoCamera } from './expoCamera';
+
+const mockDeleteFile = jest.fn();
+
+jest.mock('expo-camera', () => ({
+  Camera: { getCameraPermissionsAsync: jest.fn() },
+  CameraView: class extends jest.requireActual('react').Component {
+    takePictureAsync = async () => ({ uri: 'file:///cache/photo.jpg' });
+    render = () => null;
+  },
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  Directory: jest.fn((_parent, name: string) => ({
+    exists: true,
+    delete: () => mockDeleteFile(name),
+  })),
+  File: jest.fn((uri: string) => ({ exists: true, delete: () => mockDeleteFile(uri) })),
+}));
+
+/** Returns the props that expo-camera's view receives. */
+function renderView(props: Partial<CameraViewProps> = {}) {
+  const { View } = createExpoCamera();
+  render(<View isTorchOn={false} onError={jest.fn()} {...props} />);
+  return screen.UNSAFE_getByType(CameraView).props;
+}
+
+describe('createExpoCamera', () => {
+  it.each([
+    ['granted', { status: 'granted', granted: true, canAskAgain: true }],
+    ['undetermined', { status: 'undetermined', granted: false, canAskAgain: true }],
+    ['denied', { status: 'denied', granted: false, canAskAgain: true }],
+    ['blocked', { status: 'denied', granted: false, canAskAgain: false }],
+  ])('reports the permission %s', async (expectedPermission, response) => {
+    jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(response as PermissionResponse);
+
+    expect(await createExpoCamera().getPermission()).toBe(expectedPermission);
+  });
+
+  it('passes the digits of a barcode to onBarcode', () => {
+    const onBarcode = jest.fn();
+
+    renderView({ onBarcode }).onBarcodeScanned({ type: 'ean13', data: '9780000000002' });
+
+    expect(onBarcode).toHaveBeenCalledWith('9780000000002');
+  });
+
+  it('leaves barcode detection off without onBarcode', () => {
+    expect(renderView().onBarcodeScanned).toBeUndefined();
+  });
+
+  it('turns the torch on', () => {
+    expect(renderView({ isTorchOn: true }).enableTorch).toBe(true);
+  });
+
+  it('resolves takePhoto to the URI of the picture', async () => {
+    const ref = createRef<CameraHandle>();
+    renderView({ ref });
+
+    expect(await ref.current?.takePhoto()).toBe('file:///cache/photo.jpg');
+  });
+
+  it('deletes the photos that an earlier launch left behind', () => {
+    mockDeleteFile.mockClear();
+
+    createExpoCamera();
+
+    expect(mockDeleteFile).toHaveBeenCalledWith('Camera');
+  });
+
+  it('deletes the file of a photo', async () => {
+    await createExpoCamera().deletePhoto('file:///cache/photo.jpg');
+
+    expect(mockDeleteFile).toHaveBeenCalledWith('file:///cache/photo.jpg');
+  });
+});

@@ -1,0 +1,82 @@
+import { scene } from './scene';
+import type { AppDriver } from '../e2e/AppDriver';
+
+async function openScanner(app: AppDriver) {
+  await app.pressButton('Scan');
+  await app.getControl('heading', 'Scan ISBN').waitFor();
+}
+
+async function selectCameraSample(app: AppDriver, sampleName: string) {
+  await app.getControl('combobox', 'Camera sees').selectOption(sampleName);
+}
+
+scene('scan one book', async ({ app, captureState }) => {
+  await app.openPreview();
+  await openScanner(app);
+  await app.pressControl('switch', 'Torch');
+  await captureState('scanner');
+  await selectCameraSample(app, 'notIsbn');
+  await app.getText('Not a valid ISBN').waitFor();
+  await captureState('scanner-invalid');
+  await app.pressButton('Type the ISBN instead');
+  await app.fillField('ISBN', '0-451-52917-0');
+  await captureState('scanner-typed');
+  await app.pressButton('Look up');
+  await app.getText('Remove cover').waitFor();
+  await captureState('book-form-confirm');
+});
+
+scene('keep scanning', async ({ app, captureState }) => {
+  await app.openPreview();
+  await openScanner(app);
+  await app.pressControl('switch', 'Keep scanning');
+  for (const [index, sampleName] of ['tier1', 'tier3', 'unknown', 'tier2'].entries()) {
+    await selectCameraSample(app, sampleName);
+    await app.getText(new RegExp(`${index + 1} books? added`)).waitFor();
+  }
+  await captureState('scanner-batch');
+});
+
+scene('unknown ISBN', async ({ app, captureState }) => {
+  await app.openPreview();
+  await openScanner(app);
+  await selectCameraSample(app, 'unknown');
+  await app.getText(/No details found/).waitFor();
+  await captureState('book-form-not-found');
+  await app.pressButton('Photograph the cover');
+  await selectCameraSample(app, 'cover');
+  await captureState('cover-camera');
+  await app.pressButton('Take photo');
+  await app.getControl('radio', 'Use The Tidal Orchard as the title').click({ timeout: 120_000 });
+  await captureState('book-form-cover-text');
+});
+
+scene('title suggestions', async ({ app, captureState }) => {
+  await app.openPreview();
+  await app.pressButton('Add manually');
+  await app.fillField('Title (required)', 'The Gr');
+  await app.getText('The Great Gatsby').waitFor();
+  await captureState('book-form-suggestions');
+});
+
+scene('pending lookup', async ({ app, captureState }) => {
+  await app.openPreview();
+  await app.setOffline(true);
+  await openScanner(app);
+  await selectCameraSample(app, 'unknown');
+  await app.getText('Saved while offline').waitFor();
+  await captureState('book-detail-pending');
+  await app.setOffline(false);
+  await app.getText('This book needs a title').waitFor();
+  await captureState('book-detail-untitled');
+});
+
+scene('camera permission', async ({ app, captureState }) => {
+  await app.openPreview();
+  for (const permission of ['undetermined', 'denied', 'blocked']) {
+    await app.selectDevOption('Camera permission', permission);
+    await openScanner(app);
+    await captureState(`camera-${permission}`);
+    await app.pressButton('Close');
+  }
+});
