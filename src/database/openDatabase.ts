@@ -5,10 +5,11 @@ import { MIGRATIONS } from './migrations/migrationList';
 import { applyMigrations, readSupportedSchemaVersion } from './migrations/migrator';
 import { refreshSortKeys } from './refreshSortKeys';
 
-// secure_delete overwrites removed text instead of leaving it in free pages.
+// secure_delete and temp_store keep removed text out of free pages and temporary files.
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000;
 `;
 

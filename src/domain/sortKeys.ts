@@ -62,9 +62,13 @@ function prepareSortText(text: string): string {
   );
 }
 
+export function removeLeadingArticle(lowerCaseTitle: string): string {
+  return lowerCaseTitle.replace(LEADING_ARTICLE_PATTERN, '');
+}
+
 /** Ignores punctuation and a leading English article, and orders numbers by value. */
 export function createTitleSortKey(title: string, locale: string): string {
-  const sortText = prepareSortText(title).replace(LEADING_ARTICLE_PATTERN, '');
+  const sortText = removeLeadingArticle(prepareSortText(title));
   return createCollationKey(sortText, locale) || LAST_KEY;
 }
 

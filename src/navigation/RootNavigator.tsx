@@ -12,11 +12,16 @@ import { AnnotationDetailScreen } from '@/features/annotations/screens/Annotatio
 import { AnnotationEditorScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
 import { QuoteScanScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
 import { QuoteBookPickerScreen } from '@/features/annotations/screens/QuoteBookPickerScreen';
+import { BackupScreen } from '@/features/export/screens/BackupScreen';
 import { ImportScreen } from '@/features/import/screens/ImportScreen';
 import { BookDetailScreen } from '@/features/library/screens/BookDetailScreen';
 import { BookFormScreen } from '@/features/library/screens/BookFormScreen';
 import { CrossRefEditorScreen } from '@/features/library/screens/CrossRefEditorScreen';
 import { CrossRefPickerScreen } from '@/features/library/screens/CrossRefPickerScreen';
+import { DuplicateBooksScreen } from '@/features/organize/screens/DuplicateBooksScreen';
+import { LabelsScreen } from '@/features/organize/screens/LabelsScreen';
+import { MergeBooksScreen } from '@/features/organize/screens/MergeBooksScreen';
+import { MergePickerScreen } from '@/features/organize/screens/MergePickerScreen';
 import { ResearchLinkEditorScreen } from '@/features/research/screens/ResearchLinkEditorScreen';
 import { ResearchLinkPresetsScreen } from '@/features/research/screens/ResearchLinkPresetsScreen';
 import { ResearchLinksScreen } from '@/features/research/screens/ResearchLinksScreen';
@@ -87,6 +92,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ScanIsbn" component={ScanIsbnScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Labels" component={LabelsScreen} />
+        <Stack.Screen name="DuplicateBooks" component={DuplicateBooksScreen} />
+        <Stack.Screen name="MergePicker" component={MergePickerScreen} />
+        <Stack.Screen name="MergeBooks" component={MergeBooksScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

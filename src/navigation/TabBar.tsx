@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 
 import { SlidingTabs } from '@/components/controls/SlidingTabs';
 import { Icon, type IconSource } from '@/components/Icon';
@@ -20,12 +20,13 @@ interface TabBarProps extends BottomTabBarProps {
   icons: Record<string, IconSource>;
 }
 
-export function TabBar({ state, navigation, icons }: TabBarProps): ReactElement {
+export function TabBar({ state, descriptors, navigation, icons }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   const width = useLayout().contentWidth + 2 * SPACING.sm;
   const maxLabelScale = Math.min(MAX_LABEL_SCALE, width / MIN_BAR_WIDTH);
+  const tabBarStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
   const options = state.routes.map(({ name }) => ({ value: name, label: name, icon: icons[name] }));
 
   function selectTab(name: string): void {
@@ -36,7 +37,7 @@ export function TabBar({ state, navigation, icons }: TabBarProps): ReactElement 
   }
 
   return (
-    <View style={[styles.container, { paddingBottom }]}>
+    <Animated.View style={[styles.container, { paddingBottom }, tabBarStyle]}>
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
         locations={[0, 0.6]}
@@ -66,7 +67,7 @@ export function TabBar({ state, navigation, icons }: TabBarProps): ReactElement 
           }}
         />
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

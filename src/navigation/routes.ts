@@ -43,6 +43,11 @@ export type RootStackParamList = {
   ScanIsbn: undefined;
   Import: undefined;
   Credits: undefined;
+  Backup: undefined;
+  Labels: undefined;
+  DuplicateBooks: undefined;
+  MergePicker: { bookId: string };
+  MergeBooks: { bookId: string; otherBookId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

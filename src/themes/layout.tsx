@@ -15,6 +15,7 @@ export interface Layout {
   /** Horizontal screen padding. On a tablet it grows to centre the content. */
   gutter: number;
   contentWidth: number;
+  isNarrow: boolean;
   /** The reader's text size setting. */
   textScale: number;
   /** textScale multiplied by the system font scale. */
@@ -44,11 +45,12 @@ export function LayoutProvider({ textScale, children }: LayoutProviderProps): Re
   const fontScale = windowDimensions.fontScale * textScale;
 
   const layout = useMemo(() => {
-    const minGutter = width < NARROW_WIDTH ? SPACING.lg : SPACING.xl;
+    const isNarrow = width < NARROW_WIDTH;
+    const minGutter = isNarrow ? SPACING.lg : SPACING.xl;
     const gutter = Math.max(minGutter, (width - MAX_CONTENT_WIDTH) / 2);
     const contentWidth = width - 2 * gutter;
     const isLargeText = fontScale >= LARGE_TEXT_SCALE;
-    return { width, height, gutter, contentWidth, textScale, fontScale, isLargeText };
+    return { width, height, gutter, contentWidth, isNarrow, textScale, fontScale, isLargeText };
   }, [width, height, textScale, fontScale]);
 
   return (

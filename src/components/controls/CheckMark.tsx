@@ -3,14 +3,20 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/themes/theme';
+import { RADII } from '@/themes/tokens';
 
 import { Icon } from '../Icon';
 
+interface CheckMarkProps {
+  isChecked: boolean;
+  shape?: 'square' | 'round';
+}
+
 /** The box of a checkbox. The Touchable around it has the role and the checked state. */
-export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
+export function CheckMark({ isChecked, shape = 'square' }: CheckMarkProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.box, isChecked && styles.checkedBox]}>
+    <View style={[styles.box, styles[shape], isChecked && styles.checkedBox]}>
       {isChecked && <Icon source={Tick02Icon} size={18} color="surface" />}
     </View>
   );
@@ -22,10 +28,11 @@ const useStyles = createThemedStyles((colors) => ({
     height: 22,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 5,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  square: { borderRadius: 5 },
+  round: { borderRadius: RADII.full },
   checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -32,8 +32,9 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { gutter } = useLayout();
+  const { gutter, isNarrow } = useLayout();
   const isTab = kind === 'tab';
+  const tabTitleVariant = isNarrow ? 'title' : 'display';
   const spacingStyle = {
     marginTop: Math.max(insets.top, SPACING.md) + SPACING.xs,
     paddingHorizontal: isTab ? gutter : gutter - ICON_BUTTON_INSET,
@@ -52,7 +53,7 @@ export function ScreenHeader({
         {title !== '' && (
           <Text
             role="heading"
-            variant={isTab ? 'display' : 'heading'}
+            variant={isTab ? tabTitleVariant : 'heading'}
             maxScale={isTab ? 1 : 1.3}
             numberOfLines={1}
           >

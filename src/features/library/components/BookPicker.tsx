@@ -5,8 +5,11 @@ import { BookRow } from '@/components/books/BookRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { SearchField } from '@/components/fields/SearchField';
+import { ListCard } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
+import { Section } from '@/components/layout/Section';
+import { Stack } from '@/components/layout/Stack';
 import { listPickableBooks } from '@/database/bookPickerRepository';
 import { formatAuthors, joinDetails, STATUS_NAMES } from '@/domain/formatting';
 import type { BookSummary } from '@/domain/records';
@@ -22,6 +25,8 @@ interface BookPickerProps {
   /** Shown when the library has no book to offer. */
   emptyState: ReactNode;
   excludedBookIds?: readonly string[];
+  /** Books to offer above the list until the reader searches. */
+  suggestions?: { title: string; books: BookSummary[] };
   onBack?: () => void;
 }
 
@@ -31,6 +36,7 @@ export function BookPicker({
   onPick,
   emptyState,
   excludedBookIds = [],
+  suggestions,
   onBack,
 }: BookPickerProps): ReactElement {
   const [query, setQuery] = useState('');
@@ -67,6 +73,20 @@ export function BookPicker({
             onPress={() => onPick(book)}
           />
         )}
+        ListHeaderComponent={
+          query === '' && suggestions && suggestions.books.length > 0 ? (
+            <Stack gap="xl">
+              <Section title={suggestions.title}>
+                <ListCard>
+                  {suggestions.books.map((book) => (
+                    <BookRow key={book.id} book={book} onPress={() => onPick(book)} />
+                  ))}
+                </ListCard>
+              </Section>
+              <Section title="All books" />
+            </Stack>
+          ) : null
+        }
         ItemSeparatorComponent={RowDivider}
         onEndReached={books.loadNextPage}
         ListEmptyComponent={

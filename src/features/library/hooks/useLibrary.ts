@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listBooks, type BookFilter, type BookSort } from '@/database/bookRepository';
 import type { BookSummary } from '@/domain/records';
+import { useBookSelection, type BookSelection } from '@/features/organize/hooks/useBookSelection';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { usePersistedStore } from '@/stores/persistedStore';
@@ -13,6 +14,7 @@ import { libraryViewStore } from '../libraryViewStore';
 export interface Library {
   facets: UseQueryResult<LibraryFacets>;
   books: PagedQuery<BookSummary>;
+  selection: BookSelection;
   filter: BookFilter;
   sort: BookSort;
   isGrid: boolean;
@@ -26,9 +28,11 @@ export interface Library {
 export function useLibrary(): Library {
   const [{ layout, sort, filter }, updateView] = usePersistedStore(libraryViewStore);
   const canShowGrid = !useLayout().isLargeText;
+  const facets = useDatabaseQuery(['libraryFacets'], readLibraryFacets);
 
   return {
-    facets: useDatabaseQuery(['libraryFacets'], readLibraryFacets),
+    facets,
+    selection: useBookSelection(filter, Boolean(facets.data?.bookCount)),
     books: usePagedQuery(['books', filter, sort], (database, page) =>
       listBooks(database, filter, sort, page),
     ),

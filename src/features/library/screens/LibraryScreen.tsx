@@ -1,27 +1,23 @@
-import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
-import FilterHorizontalIcon from '@hugeicons/core-free-icons/FilterHorizontalIcon';
-import GridViewIcon from '@hugeicons/core-free-icons/GridViewIcon';
-import LeftToRightListBulletIcon from '@hugeicons/core-free-icons/LeftToRightListBulletIcon';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/controls/IconButton';
+import { Button } from '@/components/controls/Button';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Screen } from '@/components/layout/Screen';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { ICON_BUTTON_INSET } from '@/components/layout/ScreenHeader';
+import { formatNumber } from '@/domain/formatting';
+import { SelectionBar } from '@/features/organize/components/SelectionBar';
 
-import { AddSheet } from '../components/list/AddSheet';
 import { BookCollection } from '../components/list/BookCollection';
 import { CollectionSkeleton } from '../components/list/CollectionSkeleton';
-import { FilterSheet } from '../components/list/FilterSheet';
+import { LibraryActions } from '../components/list/LibraryActions';
 import { NoBooksState } from '../components/list/NoBooksState';
 import { StatusTabs } from '../components/list/StatusTabs';
 import { useLibrary } from '../hooks/useLibrary';
 
 export function LibraryScreen(): ReactElement {
   const library = useLibrary();
-  const addSheet = useDisclosure();
-  const filterSheet = useDisclosure();
-  const { filter, isGrid } = library;
+  const { filter, isGrid, selection } = library;
   const facets = library.facets.data;
 
   if (!facets || facets.bookCount === 0) {
@@ -34,48 +30,39 @@ export function LibraryScreen(): ReactElement {
     );
   }
 
-  const labelFilterCount = filter.tags.length + filter.themes.length;
-  const actions = (
-    <>
-      <IconButton
-        icon={FilterHorizontalIcon}
-        label={
-          labelFilterCount > 0 ? `Sort and filter, ${labelFilterCount} selected` : 'Sort and filter'
-        }
-        badgeCount={labelFilterCount}
-        onPress={filterSheet.open}
-      />
-      {library.canShowGrid && (
-        <IconButton
-          icon={isGrid ? LeftToRightListBulletIcon : GridViewIcon}
-          label={isGrid ? 'Show as list' : 'Show as grid'}
-          onPress={library.toggleLayout}
-        />
-      )}
-      <IconButton
-        variant="filled"
-        icon={Add01Icon}
-        label="Add to your library"
-        onPress={addSheet.open}
-      />
-    </>
-  );
+  const screenProps: Omit<ComponentProps<typeof Screen>, 'children'> = selection.bookIds
+    ? {
+        kind: 'form',
+        title: `${formatNumber(selection.bookIds.size)} selected`,
+        onBack: selection.endSelection,
+        actions: (
+          <Button
+            variant="text"
+            label="Select all"
+            onPress={selection.selectAll}
+            style={styles.selectAllButton}
+          />
+        ),
+        footer: (
+          <SelectionBar bookIds={[...selection.bookIds]} onFinished={selection.endSelection} />
+        ),
+      }
+    : {
+        kind: 'tab',
+        title: 'Library',
+        actions: <LibraryActions library={library} facets={facets} />,
+      };
 
   return (
-    <Screen kind="tab" title="Library" actions={actions} isScrollable={false}>
+    <Screen isScrollable={false} {...screenProps}>
       <StatusTabs
         facets={facets}
         status={filter.status}
         onChange={(status) => library.setFilter({ ...filter, status })}
       />
       <BookCollection library={library} facets={facets} />
-      <AddSheet isOpen={addSheet.isOpen} onClose={addSheet.close} />
-      <FilterSheet
-        library={library}
-        facets={facets}
-        isOpen={filterSheet.isOpen}
-        onClose={filterSheet.close}
-      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ selectAllButton: { marginRight: ICON_BUTTON_INSET } });

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { BookCover } from '@/components/books/BookCover';
 import { RatingInput } from '@/components/books/Rating';
 import { STATUS_ICONS } from '@/components/books/StatusBadge';
+import { StatusSheet } from '@/components/books/StatusSheet';
 import { Chip, ChipGroup } from '@/components/controls/Chip';
-import { ActionSheet } from '@/components/overlays/ActionSheet';
 import { Text } from '@/components/Text';
 import {
   formatAuthors,
@@ -16,7 +16,6 @@ import {
   joinDetails,
   STATUS_NAMES,
 } from '@/domain/formatting';
-import { READING_STATUSES } from '@/domain/records';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useLayout } from '@/themes/layout';
 import { SPACING } from '@/themes/tokens';
@@ -40,12 +39,6 @@ export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
     book.year !== null && formatYear(book.year),
     book.pages !== null && formatCount(book.pages, 'page'),
   ]);
-  const statusActions = READING_STATUSES.map((status) => ({
-    icon: STATUS_ICONS[status],
-    title: STATUS_NAMES[status],
-    isSelected: status === book.status,
-    onPress: () => setStatus(status),
-  }));
 
   return (
     <View style={[styles.hero, !isStacked && styles.sideBySide]}>
@@ -78,9 +71,10 @@ export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
           />
         </ChipGroup>
       </View>
-      <ActionSheet
+      <StatusSheet
         title="Status"
-        actions={statusActions}
+        status={book.status}
+        onChange={setStatus}
         isOpen={statusSheet.isOpen}
         onClose={statusSheet.close}
       />

@@ -1,4 +1,5 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
+import GitMergeIcon from '@hugeicons/core-free-icons/GitMergeIcon';
 import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
@@ -7,23 +8,17 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/controls/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
-import { formatCount, formatList } from '@/domain/formatting';
+import { formatList } from '@/domain/formatting';
+import { useExportBookAction } from '@/features/export/hooks/useExportBookAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { DETAIL_TABS, type BookDetail, type DetailTab } from '../../hooks/useBookDetail';
+import { listContentCounts } from '../../contentCounts';
+import type { BookDetail } from '../../hooks/useBookDetail';
 import { useDeleteBooks } from '../../hooks/useDeleteBooks';
 
-const RECORD_NAMES: Record<DetailTab, string> = {
-  note: 'note',
-  quote: 'quote',
-  crossRef: 'cross-reference',
-};
-
 function describeDeletion(counts: BookDetail['counts']): string {
-  const parts = DETAIL_TABS.filter((tab) => counts[tab] > 0).map((tab) =>
-    formatCount(counts[tab], RECORD_NAMES[tab]),
-  );
+  const parts = listContentCounts(counts);
   return parts.length === 0
     ? 'It will be removed from your library.'
     : `Its ${formatList(parts)} will be deleted with it.`;
@@ -35,11 +30,18 @@ export function BookMenu({ detail: { book, counts } }: { detail: BookDetail }): 
   const menu = useDisclosure();
   const deleteDialog = useDisclosure();
   const deleteBooks = useDeleteBooks(navigation.goBack);
+  const exportAction = useExportBookAction(book.id);
   const actions: SheetAction[] = [
     {
       icon: Search01Icon,
       title: 'Search this book',
       onPress: () => navigation.push('BookSearch', { bookId: book.id }),
+    },
+    exportAction,
+    {
+      icon: GitMergeIcon,
+      title: 'Merge with another book',
+      onPress: () => navigation.navigate('MergePicker', { bookId: book.id }),
     },
     {
       icon: Delete02Icon,

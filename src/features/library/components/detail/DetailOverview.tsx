@@ -13,8 +13,8 @@ import { PendingLookupCard } from '@/features/scanner/components/PendingLookupCa
 import { SPACING } from '@/themes/tokens';
 
 import { BookHero } from './BookHero';
-import { useBookActions } from '../../hooks/useBookActions';
 import { DETAIL_TABS, type BookDetail, type DetailTab } from '../../hooks/useBookDetail';
+import { useShowBooksWithLabel } from '../../hooks/useShowBooksWithLabel';
 
 const TAB_NAMES: Record<DetailTab, string> = {
   note: 'Notes',
@@ -25,7 +25,7 @@ const TAB_NAMES: Record<DetailTab, string> = {
 const MAX_WRAPPED_LABELS = 8;
 
 function BookLabels({ book }: Pick<BookDetail, 'book'>): ReactElement | null {
-  const { showBooksWithLabel } = useBookActions(book);
+  const showBooksWithLabel = useShowBooksWithLabel();
   const labelCount = book.tags.length + book.themes.length;
   if (labelCount === 0) return null;
 

@@ -13,13 +13,10 @@ import { SPACING } from '@/themes/tokens';
 import { BookButton, type CollectionRowProps } from './BookButton';
 
 /** A row of the list layout, which holds one book. */
-export function BookCardRow({
-  books: [book],
-  onOpenBook,
-}: CollectionRowProps): ReactElement | null {
+export function BookCardRow({ books: [book], selection }: CollectionRowProps): ReactElement | null {
   if (!book) return null;
   return (
-    <BookButton book={book} onOpenBook={onOpenBook}>
+    <BookButton book={book} selection={selection}>
       <Card style={styles.card}>
         <BookCover book={book} width={60} />
         <Stack gap="xs" style={styles.details}>

@@ -8,7 +8,6 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { splitIntoChunks } from '@/domain/collections';
 import type { BookSummary } from '@/domain/records';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { BookCardRow } from './BookCardRow';
 import { BookGridRow } from './BookGridRow';
@@ -26,7 +25,6 @@ interface BookCollectionProps {
 
 export function BookCollection({ library, facets }: BookCollectionProps): ReactElement {
   const { books, filter, sort, isGrid } = library;
-  const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<BookSummary[]>>(null);
   const { columnCount } = useGridMetrics();
   const booksPerRow = isGrid ? columnCount : 1;
@@ -43,12 +41,7 @@ export function BookCollection({ library, facets }: BookCollectionProps): ReactE
       key={booksPerRow}
       ref={listRef}
       data={rows}
-      renderItem={({ item }) => (
-        <RowComponent
-          books={item}
-          onOpenBook={(bookId) => navigation.navigate('BookDetail', { bookId })}
-        />
-      )}
+      renderItem={({ item }) => <RowComponent books={item} selection={library.selection} />}
       onEndReached={books.loadNextPage}
       ListHeaderComponent={<QuickFilters library={library} facets={facets} />}
       ListEmptyComponent={

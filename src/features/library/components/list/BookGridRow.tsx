@@ -13,7 +13,7 @@ import { BookButton, type CollectionRowProps } from './BookButton';
 import { GRID_GAP, useGridMetrics } from '../../hooks/useGridMetrics';
 
 /** One row of covers standing on a shelf, with their captions under it. */
-export function BookGridRow({ books, onOpenBook }: CollectionRowProps): ReactElement {
+export function BookGridRow({ books, selection }: CollectionRowProps): ReactElement {
   const styles = useStyles();
   const { tileWidth } = useGridMetrics();
 
@@ -25,7 +25,7 @@ export function BookGridRow({ books, onOpenBook }: CollectionRowProps): ReactEle
         <BookButton
           key={columnIndex}
           book={book}
-          onOpenBook={onOpenBook}
+          selection={selection}
           style={{ width: tileWidth }}
         >
           <BookCover book={book} width={tileWidth} />

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBook } from '@test/builders';
+import { pressButton, pressControl, pressTab, renderApp } from '@test/renderApp';
+
+async function openDuplicateBooks() {
+  await renderApp({
+    records: [buildBook({ title: 'Salt' }), buildBook({ title: 'Salt: A History' })],
+  });
+  await pressTab('Settings');
+  await pressButton(/^Duplicate books/);
+}
+
+it('stops offering a pair once it is merged', async () => {
+  await openDuplicateBooks();
+
+  await pressButton(/^Compare/);
+  await pressButton('Merge');
+
+  expect(await screen.findByText('No duplicates found')).toBeOnTheScreen();
+});
+
+it('stops offering a pair that the reader keeps as two books', async () => {
+  await openDuplicateBooks();
+
+  await pressButton(/^Keep both/);
+
+  expect(await screen.findByText('No duplicates found')).toBeOnTheScreen();
+});
+
+it('returns to the surviving book when the open book is merged away', async () => {
+  await renderApp({ records: [buildBook({ title: 'Anchor' }), buildBook({ title: 'Zenith' })] });
+  await pressButton(/^Anchor/);
+  await pressButton('More actions');
+  await pressButton('Merge with another book');
+  await pressButton(/^Zenith/);
+
+  await pressControl('radio', /^Zenith/);
+  await pressButton('Merge');
+
+  expect(await screen.findByRole('heading', { name: 'Zenith' })).toBeOnTheScreen();
+});
