@@ -3,6 +3,14 @@ import type { ExpoConfig } from 'expo/config';
 const APP_IDENTIFIER = 'app.endleaf.notebook';
 const BURGUNDY = '#8b2e2e';
 
+/** Apple's reason codes, collected from the privacy manifests of the installed libraries. */
+const ACCESSED_API_REASONS = {
+  NSPrivacyAccessedAPICategoryDiskSpace: ['85F4.1', 'E174.1'],
+  NSPrivacyAccessedAPICategoryFileTimestamp: ['3B52.1', 'C617.1'],
+  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+};
+
 const config: ExpoConfig = {
   name: 'Endleaf',
   slug: 'endleaf',
@@ -16,6 +24,18 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([type, reasons]) => ({
+        NSPrivacyAccessedAPIType: type,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
     icon: {
       light: './assets/images/icon.png',
       dark: './assets/images/icon-dark.png',
@@ -25,6 +45,14 @@ const config: ExpoConfig = {
   android: {
     package: APP_IDENTIFIER,
     allowBackup: true,
+    // Libraries and the template request these. The system pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-foreground.png',
       monochromeImage: './assets/images/adaptive-monochrome.png',
