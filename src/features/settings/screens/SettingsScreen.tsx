@@ -12,6 +12,10 @@ import {
   ExportCsvSettingsRow,
   ExportMarkdownSettingsRow,
 } from '@/features/export/components/ExportSettingsRows';
+import {
+  DuplicateBooksSettingsRow,
+  LabelsSettingsRow,
+} from '@/features/organize/components/OrganizeSettingsRows';
 import { ResearchLinksSettingsRow } from '@/features/research/components/ResearchLinksSettingsRow';
 import { CoverSettingsSection } from '@/features/scanner/components/CoverSettingsSection';
 import { RecentlyDeletedSettingsRow } from '@/features/sync/components/RecentlyDeletedSettingsRow';
@@ -37,6 +41,8 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('Appearance')}
           />
           <ResearchLinksSettingsRow />
+          <LabelsSettingsRow />
+          <DuplicateBooksSettingsRow />
         </ListCard>
       </Section>
       <Section title="Your data">
