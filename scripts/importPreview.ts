@@ -1,13 +1,13 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
+import { groupIssues, ISSUE_DESCRIPTIONS } from '@/features/import/importIssues';
 import {
   describeAmbiguousDate,
   describeIgnoredColumns,
   describeIssue,
   describeIssueCount,
 } from '@/features/import/importMessages';
-import { groupIssues, ISSUE_DESCRIPTIONS } from '@/features/import/importIssues';
 import type { ImportFile } from '@/features/import/plan/importIds';
 import type { ImportPlan } from '@/features/import/plan/ImportPlan';
 import { planImport } from '@/features/import/plan/planImport';

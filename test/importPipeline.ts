@@ -2,10 +2,10 @@ import type { Database } from '@/database/Database';
 import { selectRecords } from '@/database/readRecords';
 import { editRecord } from '@/database/writeRecords';
 import type { ImportJob } from '@/domain/importJob';
+import type { LongTask } from '@/domain/longTask';
 import type { LibraryRecord, RecordType } from '@/domain/records';
 import { commitImport } from '@/features/import/commit/commitImport';
 import { undoImport } from '@/features/import/commit/undoImport';
-import type { ImportTask } from '@/features/import/ImportTask';
 import type { ParseOptions } from '@/features/import/parse/ParsedFile';
 import { readImportFile } from '@/features/import/readImportFile';
 
@@ -22,7 +22,7 @@ export function readContent(content: FileContent, options?: ParseOptions) {
 export async function importContent(
   database: Database,
   content: FileContent,
-  { restoredBookIds, task }: { restoredBookIds?: string[]; task?: ImportTask } = {},
+  { restoredBookIds, task }: { restoredBookIds?: string[]; task?: LongTask } = {},
 ): Promise<ImportJob> {
   const request = { file: await readContent(content), fileName: FILE_NAME, restoredBookIds };
   const { job } = await database.runTransaction((transaction) =>

@@ -1,14 +1,7 @@
 import type { Book } from './records';
 
-export const IMPORT_SOURCE_TYPES = [
-  'goodreads',
-  'storygraph',
-  'librarything',
-  'calibre',
-  'clippings',
-] as const;
-
-export type ImportSourceType = (typeof IMPORT_SOURCE_TYPES)[number];
+export type ImportSourceType =
+  'goodreads' | 'storygraph' | 'librarything' | 'calibre' | 'clippings' | 'endleaf';
 
 export interface ImportCounts {
   /** Books that are created or restored. */

@@ -18,35 +18,15 @@ interface SourceDescription {
   name: string;
   /** Completes "This looks like …". */
   fileKind: string;
-  instructions: string;
 }
 
 export const SOURCE_DESCRIPTIONS: Record<ImportSourceType, SourceDescription> = {
-  goodreads: {
-    name: 'Goodreads',
-    fileKind: 'a Goodreads export',
-    instructions: 'On the website: My Books, Import and export, Export Library.',
-  },
-  storygraph: {
-    name: 'The StoryGraph',
-    fileKind: 'a StoryGraph export',
-    instructions: 'Open Manage Account, then Export StoryGraph Library.',
-  },
-  librarything: {
-    name: 'LibraryThing',
-    fileKind: 'a LibraryThing export',
-    instructions: 'Open More, Import/Export. Choose tab-delimited text or JSON.',
-  },
-  calibre: {
-    name: 'Calibre',
-    fileKind: 'a Calibre catalogue',
-    instructions: 'Under Convert books, choose Create a catalog, as CSV.',
-  },
-  clippings: {
-    name: 'Kindle highlights',
-    fileKind: 'a Kindle clippings file',
-    instructions: 'Plug in your Kindle and copy My Clippings.txt from “documents”.',
-  },
+  goodreads: { name: 'Goodreads', fileKind: 'a Goodreads export' },
+  storygraph: { name: 'The StoryGraph', fileKind: 'a StoryGraph export' },
+  librarything: { name: 'LibraryThing', fileKind: 'a LibraryThing export' },
+  calibre: { name: 'Calibre', fileKind: 'a Calibre catalogue' },
+  clippings: { name: 'Kindle highlights', fileKind: 'a Kindle clippings file' },
+  endleaf: { name: 'Endleaf', fileKind: 'a book list from Endleaf' },
 };
 
 export function describeIssueCount(reason: IssueReason, count: number): string {

@@ -1,6 +1,6 @@
+import type { LongTask } from '@/domain/longTask';
 import type { PickedDocument } from '@/services/DocumentPicker';
 
-import type { ImportTask } from './ImportTask';
 import { ImportFileError } from './parse/ImportFileError';
 import type { ParseOptions } from './parse/ParsedFile';
 import { parseImportFile } from './parse/parseImportFile';
@@ -13,7 +13,7 @@ export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export async function readImportFile(
   document: PickedDocument,
   options: ParseOptions = {},
-  task: ImportTask = {},
+  task: LongTask = {},
 ): Promise<ImportFile> {
   if (document.byteCount > MAX_IMPORT_BYTES) {
     throw new ImportFileError(

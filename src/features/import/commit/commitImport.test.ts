@@ -1,9 +1,8 @@
 import { listImportJobs } from '@/database/importRepository';
+import { TaskCancelledError } from '@/domain/longTask';
 import { createInMemoryDatabase } from '@test/fakes/inMemoryDatabase';
 import { buildClippings, buildGoodreadsCsv } from '@test/importFiles';
 import { getOnlyRecord, importContent, listLiveRecords } from '@test/importPipeline';
-
-import { ImportCancelledError } from '../ImportTask';
 
 const FIRST_PAGE = { offset: 0, limit: 10 };
 const LONG_CSV = buildGoodreadsCsv(
@@ -63,7 +62,7 @@ describe('commitImport', () => {
     const controller = new AbortController();
     const task = { signal: controller.signal, onProgress: () => controller.abort() };
 
-    await expect(importContent(database, LONG_CSV, { task })).rejects.toThrow(ImportCancelledError);
+    await expect(importContent(database, LONG_CSV, { task })).rejects.toThrow(TaskCancelledError);
 
     expect(await listLiveRecords(database, 'book')).toEqual([]);
     expect(await listImportJobs(database, FIRST_PAGE)).toEqual([]);

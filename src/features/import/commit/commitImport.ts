@@ -3,11 +3,11 @@ import type { Transaction } from '@/database/Database';
 import { insertImportJob } from '@/database/importRepository';
 import { saveRecords } from '@/database/writeRecords';
 import type { ImportedFields, ImportJob, ImportReplacement } from '@/domain/importJob';
+import { processBatches, throwIfCancelled, type LongTask } from '@/domain/longTask';
 import { createNoteContent, createQuoteContent, markDeleted } from '@/domain/recordContent';
 import type { RecordContent } from '@/domain/records';
 
 import { filterIssues, type ImportIssue } from '../importIssues';
-import { processBatches, throwIfCancelled, type ImportTask } from '../ImportTask';
 import { formatPosition } from '../parse/clippings/position';
 import type { FileAnnotation, ImportFile } from '../plan/importIds';
 import type { PlannedBook } from '../plan/ImportPlan';
@@ -74,7 +74,7 @@ function listReplacements(books: readonly PlannedBook[]): ImportReplacement[] {
 export async function commitImport(
   transaction: Transaction,
   { file, fileName, restoredBookIds = [] }: ImportRequest,
-  task: ImportTask = {},
+  task: LongTask = {},
 ): Promise<ImportResult> {
   const now = transaction.getNow();
   // Sync may have changed the library since the preview, so the plan is made again.

@@ -1,3 +1,4 @@
+import { saveRecords } from '@/database/writeRecords';
 import { purgeEntries } from '@/features/sync/deleted/purgeEntries';
 import { buildBook, buildCrossRef, buildNote } from '@test/builders';
 import {
@@ -14,7 +15,6 @@ import {
   listQuoteTexts,
   undoJob,
 } from '@test/importPipeline';
-import { saveRecords } from '@/database/writeRecords';
 
 const ORIGINAL = { text: 'The roof', location: '100-101' };
 const RESIZED = { text: 'The roof was steep', location: '100-102' };

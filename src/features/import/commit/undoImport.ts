@@ -13,10 +13,10 @@ import { getRecords } from '@/database/readRecords';
 import { saveRecords } from '@/database/writeRecords';
 import { groupByKey } from '@/domain/collections';
 import type { ImportJob } from '@/domain/importJob';
+import { processBatches } from '@/domain/longTask';
 import { markDeleted, markRestored } from '@/domain/recordContent';
 import type { Annotation, Book, LibraryRecord } from '@/domain/records';
 
-import { processBatches } from '../ImportTask';
 import { revertFields } from '../plan/bookFields';
 import { isEditedByReader, isRemovedByUndo, isReplaced } from '../recordStates';
 

@@ -1,14 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card } from '@/components/layout/Card';
-import { Text } from '@/components/Text';
-import { formatNumber } from '@/domain/formatting';
+import { FiguresCard } from '@/components/layout/FiguresCard';
 import type { ImportCounts, ImportSourceType } from '@/domain/importJob';
-import { useLayout } from '@/themes/layout';
-import { createThemedStyles } from '@/themes/theme';
-import { SPACING } from '@/themes/tokens';
-import { FONTS } from '@/themes/typography';
 
 interface CountsCardProps {
   counts: ImportCounts;
@@ -16,8 +9,6 @@ interface CountsCardProps {
 }
 
 export function CountsCard({ counts, source }: CountsCardProps): ReactElement {
-  const styles = useStyles();
-  const { isLargeText } = useLayout();
   const figures = [
     { count: counts.added, name: 'New book' },
     { count: counts.duplicates, name: 'Duplicate' },
@@ -25,37 +16,5 @@ export function CountsCard({ counts, source }: CountsCardProps): ReactElement {
       ? { count: counts.quotes, name: 'Highlight' }
       : { count: counts.notes, name: 'Note' },
   ];
-
-  return (
-    <Card style={!isLargeText && styles.columns}>
-      {figures.map(({ count, name }, index) => {
-        const label = count === 1 ? name : `${name}s`;
-        return (
-          <View
-            key={name}
-            accessible
-            role="group"
-            aria-label={`${formatNumber(count)} ${label.toLowerCase()}`}
-            style={isLargeText ? styles.row : [styles.column, index > 0 && styles.dividedColumn]}
-          >
-            <Text variant="display" style={styles.figure}>
-              {formatNumber(count)}
-            </Text>
-            <Text variant="caption" color="onSurfaceVariant" align="center">
-              {label}
-            </Text>
-          </View>
-        );
-      })}
-    </Card>
-  );
+  return <FiguresCard figures={figures} />;
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  columns: { flexDirection: 'row', gap: 0, paddingHorizontal: 0 },
-  column: { flex: 1, alignItems: 'center' },
-  dividedColumn: { borderLeftWidth: 1, borderLeftColor: colors.outlineVariant },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.md },
-  // The heading font has old-style numerals, which do not line up.
-  figure: { fontFamily: FONTS.semibold },
-}));

@@ -18,7 +18,7 @@ interface FileImportProps {
 
 /** The steps for one file: preview, progress and result. */
 export function FileImport({ selection, onChangeFile, onClose }: FileImportProps): ReactElement {
-  const { startImport, cancelImport, isRunning, progress, result } = useImportCommit();
+  const { run: startImport, cancel: cancelImport, isRunning, progress, result } = useImportCommit();
   const preview = useImportPreview(selection, !isRunning && result === null);
   // Until there is a result, going back returns to the previous step.
   usePreventRemove(result === null, isRunning ? cancelImport : onClose);

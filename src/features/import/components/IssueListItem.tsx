@@ -13,8 +13,8 @@ import {
   type IssueReason,
 } from '../importIssues';
 import { describeIssue, describeIssueCount } from '../importMessages';
-import type { ParsedFile } from '../parse/ParsedFile';
 import { CardListItem, getCardEdges, type CardEdges } from './CardListItem';
+import type { ParsedFile } from '../parse/ParsedFile';
 
 export type IssueItem =
   | { type: 'heading'; reason: IssueReason; issueCount: number; isFirst: boolean }

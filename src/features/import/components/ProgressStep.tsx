@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
-import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { ProgressState } from '@/components/feedback/ProgressState';
 import { Screen } from '@/components/layout/Screen';
-import { Text } from '@/components/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface ProgressStepProps {
   fileName: string;
@@ -14,18 +11,12 @@ interface ProgressStepProps {
 }
 
 export function ProgressStep({ fileName, progress, onCancel }: ProgressStepProps): ReactElement {
-  useAnnouncement(`Importing ${fileName}`);
   return (
     <Screen
       title="Import"
       footer={<Button variant="outlined" label="Cancel import" onPress={onCancel} />}
     >
-      <EmptyState illustration="shelf" title="Importing" message={fileName}>
-        <ProgressBar label="Import progress" progress={progress} />
-        <Text variant="caption" color="onSurfaceVariant" align="center">
-          {`${Math.round(progress * 100)}% · Keep Endleaf open`}
-        </Text>
-      </EmptyState>
+      <ProgressState title="Importing" message={fileName} progress={progress} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
-import { formatList } from '@/domain/formatting';
+import { formatCount, formatList } from '@/domain/formatting';
 import { FetchCoversCard } from '@/features/scanner/components/FetchCoversCard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -15,9 +15,9 @@ import { SPACING } from '@/themes/tokens';
 
 import type { ImportResult } from '../commit/commitImport';
 import { listAdditions } from '../importMessages';
-import type { ParsedFile } from '../parse/ParsedFile';
 import { CountsCard } from './CountsCard';
 import { createIssueItems, IssueListItem } from './IssueListItem';
+import type { ParsedFile } from '../parse/ParsedFile';
 
 interface ResultStepProps {
   result: ImportResult;
@@ -34,7 +34,9 @@ export function ResultStep({
   const items = useMemo(() => createIssueItems(errors), [errors]);
   const additions = formatList(listAdditions(job));
   const title = additions ? 'Import finished' : 'Nothing new to add';
-  const message = additions ? `Added ${additions}.` : 'Your library is unchanged.';
+  const outcome = additions ? `Added ${additions}.` : 'Your library is unchanged.';
+  const errorCount = formatCount(errors.length, 'entry', 'entries');
+  const message = errors.length > 0 ? `${outcome} ${errorCount} could not be read.` : outcome;
   useAnnouncement(`${title}. ${message}`);
 
   return (

@@ -1,4 +1,4 @@
-import { createBookIdentity } from '@/domain/duplicates';
+import { createBookIdentity, type BookIdentity } from '@/domain/duplicates';
 import { normalizeLabels } from '@/domain/labels';
 
 import { createBookIndex } from '../bookIndex';
@@ -28,20 +28,31 @@ function mergeDetails(first: BookDetails, later: BookDetails): BookDetails {
   };
 }
 
+/** A row without an ISBN or a series number absorbs one edition or volume, not all of them. */
+function mergeIdentities(first: BookIdentity, later: BookIdentity): BookIdentity {
+  return {
+    ...first,
+    isbn13: first.isbn13 ?? later.isbn13,
+    seriesNumber: first.seriesNumber ?? later.seriesNumber,
+  };
+}
+
 export function createBookCollector(): BookCollector {
   const books: ParsedBook[] = [];
-  const index = createBookIndex<ParsedBook>();
+  const index = createBookIndex<{ book: ParsedBook; identity: BookIdentity }>();
 
   function addBook(rowNumber: number, details: BookDetails): ParsedBook {
     const identity = createBookIdentity(details);
-    const [earlierBook] = index.findBooks(identity);
-    if (earlierBook) {
-      earlierBook.details = mergeDetails(earlierBook.details, details);
-      return earlierBook;
+    const [earlier] = index.findBooks(identity);
+    if (earlier) {
+      earlier.book.details = mergeDetails(earlier.book.details, details);
+      earlier.identity = mergeIdentities(earlier.identity, identity);
+      index.addBook(earlier.identity, earlier);
+      return earlier.book;
     }
     const book: ParsedBook = { rowNumber, details, annotations: [] };
     books.push(book);
-    index.addBook(identity, book);
+    index.addBook(identity, { book, identity });
     return book;
   }
 

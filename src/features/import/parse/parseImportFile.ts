@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import type { ImportTask } from '../ImportTask';
+import type { LongTask } from '@/domain/longTask';
+
 import { LIBRARY_THING } from '../sources/libraryThing';
 import { readLibraryThingJson } from '../sources/libraryThingJson';
 import { ENTRY_SEPARATOR } from './clippings/entries';
@@ -10,16 +11,12 @@ import { ImportFileError } from './ImportFileError';
 import type { ParsedFile, ParseOptions } from './ParsedFile';
 import { parseTable } from './table/parseTable';
 import { readDelimitedTable } from './table/readDelimitedTable';
-import { hasColumn } from './table/Table';
-import { chooseFallbackSource, findTableHeader, type TableHeader } from './table/tableHeader';
+import { chooseFallbackSource, findTableHeader } from './table/tableHeader';
 
 /** The format is detected from this many characters. */
 const DETECTION_LENGTH = 20_000;
 const ZIP_SIGNATURE = 'PK\x03\x04';
-const OWN_EXPORT_COLUMN_SETS = [
-  ['status', 'themes'],
-  ['text', 'location'],
-];
+const OWN_NOTES_EXPORT_PATTERN = /^Type\W+Book\W+Authors\W+ISBN\W+Text\W/;
 
 const EXPLANATIONS = {
   empty: 'This file is empty.',
@@ -29,8 +26,8 @@ const EXPLANATIONS = {
     'This looks like Kindle clippings, in a language or form that Endleaf cannot read.',
   noTitleColumn: 'This file has no title column, and it is not a Kindle clippings file.',
   noRows: 'This file has column names but no books.',
-  ownExport:
-    'This looks like a CSV from Endleaf, which is meant for spreadsheets. To move your library, use Back up and Restore in Settings.',
+  ownNotesExport:
+    'This looks like a CSV from Endleaf, which is meant for spreadsheets. To move your notes and quotes, use Back up and Restore in Settings.',
 };
 
 function decodeText(bytes: Uint8Array): string {
@@ -44,24 +41,16 @@ function explainUnknownFormat(start: string): string {
   return EXPLANATIONS.noTitleColumn;
 }
 
-function isOwnExport({ columnNames, source }: TableHeader): boolean {
-  return (
-    source === null &&
-    OWN_EXPORT_COLUMN_SETS.some((columns) =>
-      columns.every((column) => hasColumn(columnNames, column)),
-    )
-  );
-}
-
 /** Detects the source from the content. Throws ImportFileError when there is none. */
 export async function parseImportFile(
   bytes: Uint8Array,
   options: ParseOptions = {},
-  task: ImportTask = {},
+  task: LongTask = {},
 ): Promise<ParsedFile> {
   const text = decodeText(bytes);
   const start = text.slice(0, DETECTION_LENGTH);
   if (start.startsWith(ZIP_SIGNATURE)) throw new ImportFileError(EXPLANATIONS.zip);
+  if (OWN_NOTES_EXPORT_PATTERN.test(start)) throw new ImportFileError(EXPLANATIONS.ownNotesExport);
 
   const lines = start.split('\n');
   const header = findTableHeader(lines);
@@ -71,7 +60,6 @@ export async function parseImportFile(
     return parseTable(await readLibraryThingJson(text, task), LIBRARY_THING, options, task);
   }
   if (!header) throw new ImportFileError(explainUnknownFormat(start));
-  if (isOwnExport(header)) throw new ImportFileError(EXPLANATIONS.ownExport);
 
   const table = await readDelimitedTable(text, header, task);
   if (table.rows.length === 0) throw new ImportFileError(EXPLANATIONS.noRows, 'Nothing to import');

@@ -1,3 +1,4 @@
+import { createMergeResolver } from '@/domain/bookMerge';
 import {
   createBookIdentity,
   type BookIdentity,
@@ -8,9 +9,6 @@ import type { Annotation, Book } from '@/domain/records';
 import { createBookIndex } from '../bookIndex';
 import { isRemovedByUndo } from '../recordStates';
 import type { FileBook } from './importIds';
-
-/** Two devices can merge two books into each other, which makes a cycle. */
-const MAX_MERGE_DEPTH = 32;
 
 export interface BookMatcher {
   /** Adds a stored book or tombstone, or replaces the one with its id. */
@@ -27,9 +25,11 @@ function createMainTitleIdentity(book: DuplicateCandidate): BookIdentity | null 
 }
 
 export function createBookMatcher(
+  mergedBooks: readonly Book[],
   annotationsById: ReadonlyMap<string, Annotation>,
   { ignoresSubtitles }: { ignoresSubtitles: boolean },
 ): BookMatcher {
+  const resolveBookId = createMergeResolver(mergedBooks);
   const booksById = new Map<string, Book>();
   const titleIndex = createBookIndex<string>();
   const mainTitleIndex = createBookIndex<string>();
@@ -43,16 +43,8 @@ export function createBookMatcher(
     if (mainTitleIdentity) mainTitleIndex.addBook(mainTitleIdentity, book.id);
   }
 
-  function followMerges(bookId: string): Book | undefined {
-    let book = booksById.get(bookId);
-    for (let depth = 0; book?.deleted && book.mergedIntoId && depth < MAX_MERGE_DEPTH; depth += 1) {
-      book = booksById.get(book.mergedIntoId);
-    }
-    return book;
-  }
-
   function resolveBooks(bookIds: readonly string[]): Book[] {
-    return [...new Set(bookIds.flatMap((bookId) => followMerges(bookId) ?? []))];
+    return [...new Set(bookIds.flatMap((bookId) => booksById.get(resolveBookId(bookId)) ?? []))];
   }
 
   function findBySubtitle({ identity, details }: FileBook): Book | null {

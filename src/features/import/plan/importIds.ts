@@ -1,7 +1,7 @@
 import { createBookIdentity, type BookIdentity } from '@/domain/duplicates';
+import { mapBatches, processItems, type LongTask } from '@/domain/longTask';
 import { createUuidV5 } from '@/domain/uuid';
 
-import { mapBatches, processItems, type ImportTask } from '../ImportTask';
 import { formatPosition } from '../parse/clippings/position';
 import type {
   AnnotationVersion,
@@ -45,7 +45,7 @@ function identifyBook(book: ParsedBook): FileBook {
   };
 }
 
-export async function assignImportIds(file: ParsedFile, task: ImportTask): Promise<ImportFile> {
+export async function assignImportIds(file: ParsedFile, task: LongTask): Promise<ImportFile> {
   const bookPairs = await mapBatches(file.books, task, (batch) =>
     batch.map((parsedBook) => ({ parsedBook, book: identifyBook(parsedBook) })),
   );

@@ -1,11 +1,12 @@
+import { listMergedBooks } from '@/database/deletedRecordRepository';
 import { listImportedFieldsOfBooks } from '@/database/importRepository';
 import { scanRecords } from '@/database/readRecords';
 import type { ImportableFields } from '@/domain/importJob';
+import { mapBatches, processItems, type LongTask } from '@/domain/longTask';
 import { createBookContent, markRestored } from '@/domain/recordContent';
 import type { Annotation, Book } from '@/domain/records';
 import type { SqlReader } from '@/services/SqlDatabase';
 
-import { mapBatches, processItems, type ImportTask } from '../ImportTask';
 import { isEditedByReader } from '../recordStates';
 import { applyFields, findNewFields } from './bookFields';
 import { createBookMatcher } from './bookMatcher';
@@ -44,9 +45,9 @@ export async function matchBooks(
   file: ImportFile,
   annotationsById: ReadonlyMap<string, Annotation>,
   { restoredBookIds = [], now = Date.now() }: PlanOptions,
-  task: ImportTask,
+  task: LongTask,
 ): Promise<MatchedBook[]> {
-  const matcher = createBookMatcher(annotationsById, {
+  const matcher = createBookMatcher(await listMergedBooks(reader), annotationsById, {
     ignoresSubtitles: file.source === 'clippings',
   });
   const fieldsByBookId = new Map<string, Fields[]>();

@@ -1,12 +1,12 @@
 import { getAnnotationsById, listAnnotationsOfBooks } from '@/database/importRepository';
 import { groupByKey } from '@/domain/collections';
 import type { ImportCounts } from '@/domain/importJob';
+import { mapBatches, type LongTask } from '@/domain/longTask';
 import { markRestored } from '@/domain/recordContent';
 import type { Annotation, AnnotationType } from '@/domain/records';
 import type { SqlReader } from '@/services/SqlDatabase';
 
 import { filterIssues, type ImportIssue } from '../importIssues';
-import { mapBatches, type ImportTask } from '../ImportTask';
 import { isRemovedByUndo } from '../recordStates';
 import { createAnnotationMatcher } from './annotationMatcher';
 import type { FileBook, ImportFile } from './importIds';
@@ -92,7 +92,7 @@ export async function planImport(
   reader: SqlReader,
   file: ImportFile,
   options: PlanOptions = {},
-  task: ImportTask = {},
+  task: LongTask = {},
 ): Promise<ImportPlan> {
   async function loadAnnotations(
     ids: string[],

@@ -10,23 +10,26 @@ export type CellReader = (...columns: string[]) => string;
  */
 export interface TableSource {
   type: ImportSourceType;
-  /** Columns that no other source has. */
+  /** Any one of these columns identifies the source. */
   signatureColumns: string[];
+  /** Set when the signature columns are common names, which identify the source only together. */
+  requiresFullSignature?: boolean;
   columns: {
     rating: string[];
     dateAdded: string[];
     dateRead?: string[];
     pages?: string[];
-    themes?: string[];
     /** Each of these columns gives a note of its own. */
     notes?: string[];
     /** A row that ends before this column was cut off. */
     alwaysFilled?: string;
   };
+  unescapeCell?(cell: string): string;
   readAuthors(readCell: CellReader): string[];
   readIsbnCandidates(readCell: CellReader): string[];
   readStatus(readCell: CellReader): ReadingStatus | null;
   readTags(readCell: CellReader): string[];
+  readThemes?(readCell: CellReader): string[];
   readYear?(readCell: CellReader): number | null;
   readPublisher?(readCell: CellReader): string;
 }

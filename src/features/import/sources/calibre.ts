@@ -1,7 +1,7 @@
+import type { CellReader, TableSource } from './TableSource';
 import { parseEbookAuthors } from '../parse/values/names';
 import { parseYear } from '../parse/values/numbers';
 import { splitList } from '../parse/values/text';
-import type { CellReader, TableSource } from './TableSource';
 
 /** Calibre writes an unset date as the year 101. */
 const UNSET_YEAR = 101;

@@ -1,8 +1,8 @@
+import { findShelfStatus } from './shelfStatus';
+import type { TableSource } from './TableSource';
 import { convertToFirstLast, splitNameList } from '../parse/values/names';
 import { parseYear } from '../parse/values/numbers';
 import { cleanLine, splitList } from '../parse/values/text';
-import { findShelfStatus } from './shelfStatus';
-import type { TableSource } from './TableSource';
 
 export const GOODREADS: TableSource = {
   type: 'goodreads',

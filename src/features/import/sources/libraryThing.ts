@@ -1,9 +1,9 @@
 import type { ReadingStatus } from '@/domain/records';
 
+import type { CellReader, TableSource } from './TableSource';
 import { convertToFirstLast } from '../parse/values/names';
 import { parseDecimal, parseYear } from '../parse/values/numbers';
 import { cleanLine, splitList } from '../parse/values/text';
-import type { CellReader, TableSource } from './TableSource';
 
 const BUILT_IN_COLLECTIONS = [
   'your library',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { mapBatches, type ImportTask } from '../ImportTask';
+import { mapBatches, type LongTask } from '@/domain/longTask';
+
 import { ImportFileError } from '../parse/ImportFileError';
 import type { Table, TableRow } from '../parse/table/Table';
 
@@ -94,7 +95,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-export async function readLibraryThingJson(text: string, task: ImportTask): Promise<Table> {
+export async function readLibraryThingJson(text: string, task: LongTask): Promise<Table> {
   const records = fileSchema.safeParse(parseJson(text)).data ?? [];
   if (!records.some((record) => signatureSchema.safeParse(record).success)) {
     throw new ImportFileError('This JSON file has no LibraryThing books in it.');

@@ -12,8 +12,8 @@ import { isRestorable, type PreviewBook } from '../../importPreview';
 const OUTCOME_NAMES: Record<PreviewBook['outcome'], string> = {
   new: 'New',
   duplicate: 'In your library',
-  deleted: 'You deleted this',
-  restored: 'Will be restored',
+  deleted: 'Deleted',
+  restored: 'To restore',
 };
 
 interface PreviewBookRowProps {

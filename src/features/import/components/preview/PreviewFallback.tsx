@@ -4,12 +4,12 @@ import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { SkeletonCards } from '@/components/feedback/Skeleton';
+import { PickedFileCard } from '@/components/layout/PickedFileCard';
 import { Screen } from '@/components/layout/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import type { FileSelection } from '../../hooks/useFileSelection';
 import type { PreviewState, ReadyPreview } from '../../hooks/useImportPreview';
-import { FileCard } from './FileCard';
 
 interface PreviewFallbackProps {
   state: Exclude<PreviewState, ReadyPreview>;
@@ -26,7 +26,7 @@ export function PreviewFallback({
   useAnnouncement(state.status === 'rejected' ? state.error.message : null);
   return (
     <Screen title="Import">
-      <FileCard document={selection.document} onChangeFile={onChangeFile} />
+      <PickedFileCard document={selection.document} onChangeFile={onChangeFile} />
       {state.status === 'loading' && <SkeletonCards />}
       {state.status === 'failed' && (
         <ErrorState title="This file could not be read" onRetry={state.retry} />

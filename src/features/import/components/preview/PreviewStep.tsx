@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { PickedFileCard } from '@/components/layout/PickedFileCard';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { Section } from '@/components/layout/Section';
@@ -18,7 +19,6 @@ import { CardListItem, getCardEdges } from '../CardListItem';
 import { CountsCard } from '../CountsCard';
 import { createIssueItems, IssueListItem, type IssueItem } from '../IssueListItem';
 import { DateOrderQuestion } from './DateOrderQuestion';
-import { FileCard } from './FileCard';
 import { PreviewBookRow } from './PreviewBookRow';
 import { PreviewNotices } from './PreviewNotices';
 
@@ -51,7 +51,11 @@ export function PreviewStep({
 
   const header = (
     <Stack style={styles.header}>
-      <FileCard document={selection.document} source={file.source} onChangeFile={onChangeFile} />
+      <PickedFileCard
+        document={selection.document}
+        description={SOURCE_DESCRIPTIONS[file.source].name}
+        onChangeFile={onChangeFile}
+      />
       {file.source !== selection.selectedSource && (
         <Notice
           message={`This looks like ${SOURCE_DESCRIPTIONS[file.source].fileKind}, so we’ll read it as one.`}

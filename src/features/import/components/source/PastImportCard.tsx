@@ -20,6 +20,10 @@ interface PastImportCardProps {
 
 export function PastImportCard({ job, runningJobId, onUndo }: PastImportCardProps): ReactElement {
   const additions = formatList(listAdditions(job));
+  const omissions = joinDetails([
+    job.duplicates > 0 && formatCount(job.duplicates, 'duplicate'),
+    job.errors > 0 && formatCount(job.errors, 'unreadable entry', 'unreadable entries'),
+  ]);
   return (
     <Card>
       <View accessible>
@@ -30,12 +34,13 @@ export function PastImportCard({ job, runningJobId, onUndo }: PastImportCardProp
           {joinDetails([SOURCE_DESCRIPTIONS[job.sourceType].name, formatDate(job.at)])}
         </Text>
         <Text variant="caption" color="onSurfaceVariant">
-          {joinDetails([
-            `Added ${additions || 'nothing'}`,
-            job.duplicates > 0 && formatCount(job.duplicates, 'duplicate'),
-            job.errors > 0 && formatCount(job.errors, 'unreadable entry', 'unreadable entries'),
-          ])}
+          {`Added ${additions || 'nothing'}`}
         </Text>
+        {omissions !== '' && (
+          <Text variant="caption" color="onSurfaceVariant">
+            {omissions}
+          </Text>
+        )}
       </View>
       {job.undoneAt !== null && (
         <Notice icon={Undo02Icon} message={`Undone on ${formatDate(job.undoneAt)}`} />

@@ -11,33 +11,55 @@ import { ListCard } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
-import { IMPORT_SOURCE_TYPES, type ImportSourceType } from '@/domain/importJob';
+import type { ImportSourceType } from '@/domain/importJob';
+import { useLayout } from '@/themes/layout';
 
 import { SOURCE_DESCRIPTIONS } from '../../importMessages';
 
-const SOURCE_ICONS: Record<ImportSourceType, IconSource> = {
-  goodreads: BookOpen01Icon,
-  storygraph: ChartHistogramIcon,
-  librarything: Books02Icon,
-  calibre: ComputerIcon,
-  clippings: HighlighterIcon,
-};
+const SOURCE_OPTIONS: { source: ImportSourceType; icon: IconSource; instructions: string }[] = [
+  {
+    source: 'goodreads',
+    icon: BookOpen01Icon,
+    instructions: 'On the website: My Books, Import and export, Export Library.',
+  },
+  {
+    source: 'storygraph',
+    icon: ChartHistogramIcon,
+    instructions: 'Open Manage Account, then Export StoryGraph Library.',
+  },
+  {
+    source: 'librarything',
+    icon: Books02Icon,
+    instructions: 'Open More, Import/Export. Choose tab-delimited text or JSON.',
+  },
+  {
+    source: 'calibre',
+    icon: ComputerIcon,
+    instructions: 'Under Convert books, choose Create a catalog, as CSV.',
+  },
+  {
+    source: 'clippings',
+    icon: HighlighterIcon,
+    instructions: 'Plug in your Kindle and copy My Clippings.txt from “documents”.',
+  },
+];
 
 export interface SourceListProps {
   onSelectSource: (source: ImportSourceType) => void;
 }
 
 export function SourceList({ onSelectSource }: SourceListProps): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <Stack>
       <Section title="Choose a source">
         <ListCard>
-          {IMPORT_SOURCE_TYPES.map((source) => (
+          {SOURCE_OPTIONS.map(({ source, icon, instructions }) => (
             <ListRow
               key={source}
-              icon={SOURCE_ICONS[source]}
+              icon={isLargeText ? undefined : icon}
               title={SOURCE_DESCRIPTIONS[source].name}
-              caption={SOURCE_DESCRIPTIONS[source].instructions}
+              caption={instructions}
               onPress={() => onSelectSource(source)}
             />
           ))}

@@ -12,9 +12,9 @@ import { listImportJobs } from '@/database/importRepository';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { SPACING } from '@/themes/tokens';
 
-import { useUndoImport } from '../../hooks/useUndoImport';
 import { PastImportCard } from './PastImportCard';
 import { SourceList, type SourceListProps } from './SourceList';
+import { useUndoImport } from '../../hooks/useUndoImport';
 
 export function SourceStep({ onSelectSource }: SourceListProps): ReactElement {
   const jobs = usePagedQuery(['importJobs'], listImportJobs);

@@ -1,5 +1,5 @@
-import { listKindleKeywords } from '../../sources/kindleLanguages';
 import type { ClippingEntry } from './entries';
+import { listKindleKeywords } from '../../sources/kindleLanguages';
 
 const BRACKETED_TEXT_PATTERN = /^<[^<>=\n]{10,200}>$/;
 const MARKUP_TAG_PATTERN = /^<(?:[!?].*|[\w/.:-]+ ?\/?)>$/;

@@ -1,6 +1,6 @@
+import type { LocationRange, Position } from './position';
 import { listKindleKeywords } from '../../sources/kindleLanguages';
 import { parseDate } from '../values/dates';
-import type { LocationRange, Position } from './position';
 
 const ENTRY_KINDS = ['highlight', 'note', 'bookmark', 'article'] as const;
 type EntryKind = (typeof ENTRY_KINDS)[number];

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { buildClippings, type ClippingFields } from '@test/importFiles';
 import { readContent } from '@test/importPipeline';
 
-import { filterIssues } from '../../importIssues';
 import { parseMetadataLine } from './metadataLine';
 import { formatPosition, parseStoredPosition } from './position';
+import { filterIssues } from '../../importIssues';
 
 async function readTexts(entries: ClippingFields[]) {
   const { books } = await readContent(buildClippings(entries));

@@ -1,12 +1,13 @@
+import { processItems, type LongTask } from '@/domain/longTask';
+
 import type { ImportIssue, IssueReason } from '../../importIssues';
-import { processItems, type ImportTask } from '../../ImportTask';
 import { createBookCollector } from '../bookCollector';
 import type { BookDetails, ParsedBook, ParsedFile } from '../ParsedFile';
-import { hasUnreadableCharacters } from '../values/text';
 import { isLimitMessage, listLimitMessages, removeLimitMessage } from './clippingLimit';
 import { collapseVersions } from './collapseVersions';
 import { parseEntry, splitEntries, type ClippingEntry } from './entries';
 import { parseHeaderLine } from './headerLine';
+import { hasUnreadableCharacters } from '../values/text';
 
 function createBookDetails({ headerLine, metadata }: ClippingEntry): BookDetails {
   return {
@@ -35,7 +36,7 @@ function findSkipReason(entry: ClippingEntry): IssueReason | null {
 async function groupEntriesByBook(
   entries: readonly ClippingEntry[],
   issues: ImportIssue[],
-  task: ImportTask,
+  task: LongTask,
 ): Promise<ParsedBook[]> {
   const limitMessages = listLimitMessages(entries);
   const collector = createBookCollector();
@@ -68,7 +69,7 @@ async function groupEntriesByBook(
 }
 
 /** `text` has LF line ends. */
-export async function parseClippings(text: string, task: ImportTask): Promise<ParsedFile> {
+export async function parseClippings(text: string, task: LongTask): Promise<ParsedFile> {
   const issues: ImportIssue[] = [];
   const entries: ClippingEntry[] = [];
   const allEntryLines = splitEntries(text);

@@ -7,7 +7,7 @@ import type { CellReader, TableSource } from '../../sources/TableSource';
 import type { BookDetails } from '../ParsedFile';
 import { parseDate, type DateOrder } from '../values/dates';
 import { findIsbn13, isDamagedIsbn, parseDecimal, parsePageCount } from '../values/numbers';
-import { cleanLine, convertMarkupToText, hasUnreadableCharacters, splitList } from '../values/text';
+import { cleanLine, convertMarkupToText, hasUnreadableCharacters } from '../values/text';
 
 type IssueReporter = (reason: IssueReason, detail?: string) => void;
 
@@ -49,7 +49,7 @@ export function mapRow(
   dateOrder: DateOrder,
   reportIssue: IssueReporter,
 ): MappedRow {
-  const { rating, dateAdded, dateRead = [], pages = [], themes = [], notes = [] } = source.columns;
+  const { rating, dateAdded, dateRead = [], pages = [], notes = [] } = source.columns;
   const details: BookDetails = {
     title: cleanLine(readCell('title')),
     authors: normalizeLabels(source.readAuthors(readCell)),
@@ -60,7 +60,7 @@ export function mapRow(
     status: source.readStatus(readCell),
     rating: readRating(readCell(...rating), reportIssue),
     tags: normalizeLabels(source.readTags(readCell)),
-    themes: normalizeLabels(splitList(readCell(...themes))),
+    themes: normalizeLabels(source.readThemes?.(readCell) ?? []),
     createdAt: readDate(readCell(...dateAdded), dateOrder, reportIssue),
     finishedAt: readDate(readCell(...dateRead), dateOrder, reportIssue),
   };

@@ -80,6 +80,12 @@ describe('a row that repeats a book', () => {
   });
 });
 
+it('keeps two editions apart when a row without an ISBN precedes them', async () => {
+  const content = buildGoodreadsCsv([{}, { ISBN13: '9780000000439' }, { ISBN13: '9780000000446' }]);
+
+  expect((await readContent(content)).books).toHaveLength(2);
+});
+
 describe('quotation marks in a LibraryThing TSV', () => {
   it('are text, even around a whole review', async () => {
     const content = `${LIBRARY_THING_HEADER}\nEmma\tAusten, Jane\t"Handsome, clever."`;

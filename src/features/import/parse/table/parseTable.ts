@@ -1,13 +1,15 @@
+import { mapBatches, processItems, type LongTask } from '@/domain/longTask';
+
 import type { ImportIssue, IssueReason } from '../../importIssues';
-import { mapBatches, processItems, type ImportTask } from '../../ImportTask';
 import type { CellReader, TableSource } from '../../sources/TableSource';
 import { createBookCollector } from '../bookCollector';
 import { NO_POSITION } from '../clippings/position';
 import type { ParsedFile, ParseOptions } from '../ParsedFile';
-import { detectDateOrder } from '../values/dates';
-import { cleanLine } from '../values/text';
 import { mapRow } from './mapRow';
 import { getColumnIndex, type Table, type TableRow } from './Table';
+import { detectSource } from './tableHeader';
+import { detectDateOrder } from '../values/dates';
+import { cleanLine } from '../values/text';
 
 /** A row without a title is identified to the reader by its first cells. */
 const SUBJECT_CELL_COUNT = 2;
@@ -20,7 +22,7 @@ interface ColumnLookup {
   listUnreadColumns(): string[];
 }
 
-function createColumnLookup({ columnNames }: Table): ColumnLookup {
+function createColumnLookup({ columnNames }: Table, source: TableSource): ColumnLookup {
   const indexesByColumn = new Map<string, number>();
 
   function findColumnIndex(column: string): number {
@@ -29,12 +31,17 @@ function createColumnLookup({ columnNames }: Table): ColumnLookup {
     return index;
   }
 
+  function createCellReader({ cells }: TableRow): CellReader {
+    return (...columns) => {
+      const texts = columns.map((column) => cells[findColumnIndex(column)]?.trim());
+      const text = texts.find(Boolean) ?? '';
+      return source.unescapeCell?.(text) ?? text;
+    };
+  }
+
   return {
     findColumnIndex,
-    createCellReader:
-      ({ cells }) =>
-      (...columns) =>
-        columns.map((column) => cells[findColumnIndex(column)]?.trim()).find(Boolean) ?? '',
+    createCellReader,
     listUnreadColumns() {
       const readIndexes = new Set(indexesByColumn.values());
       return columnNames.filter((name, index) => name.trim() !== '' && !readIndexes.has(index));
@@ -60,9 +67,12 @@ export async function parseTable(
   table: Table,
   source: TableSource,
   options: ParseOptions,
-  task: ImportTask,
+  task: LongTask,
 ): Promise<ParsedFile> {
-  const { findColumnIndex, createCellReader, listUnreadColumns } = createColumnLookup(table);
+  const { findColumnIndex, createCellReader, listUnreadColumns } = createColumnLookup(
+    table,
+    source,
+  );
   const { dateAdded, dateRead = [], alwaysFilled = 'title' } = source.columns;
   const isAligned = createAlignmentCheck(table, findColumnIndex(alwaysFilled) + 1);
   const dateTexts = await mapBatches(table.rows, task, (rows) =>
@@ -104,7 +114,6 @@ export async function parseTable(
     }
   });
 
-  const isRecognized = source.signatureColumns.some((column) => findColumnIndex(column) !== -1);
   return {
     source: source.type,
     rowUnit: table.rowUnit,
@@ -112,6 +121,6 @@ export async function parseTable(
     books: collector.books,
     issues,
     ambiguousDate,
-    ignoredColumns: isRecognized ? [] : listUnreadColumns(),
+    ignoredColumns: detectSource(table.columnNames) ? [] : listUnreadColumns(),
   };
 }

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { throwIfCancelled, type LongTask } from '@/domain/longTask';
 import { yieldToEventLoop } from '@/domain/scheduling';
 
-import { throwIfCancelled, type ImportTask } from '../../ImportTask';
 import { ImportFileError } from '../ImportFileError';
 import { createParserConfig, type RowContent } from './Table';
 import type { TableHeader } from './tableHeader';
@@ -56,7 +56,7 @@ function unwrapRow(row: RowContent, { delimiter, columnNames }: TableHeader): Ro
 export async function readQuotedRows(
   text: string,
   header: TableHeader,
-  task: ImportTask,
+  task: LongTask,
 ): Promise<RowContent[]> {
   const rows: RowContent[] = [];
   let unclosedQuoteCount = 0;

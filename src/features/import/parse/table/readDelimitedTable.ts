@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { mapBatches, type ImportTask } from '../../ImportTask';
+import { mapBatches, type LongTask } from '@/domain/longTask';
+
 import { readQuotedRows } from './quotedRows';
 import { createParserConfig, getColumnIndex, type RowContent, type Table } from './Table';
 import type { TableHeader } from './tableHeader';
@@ -29,11 +30,7 @@ function isRectangular(rows: readonly string[][], { columnNames }: TableHeader):
 }
 
 /** In LibraryThing's TSV a quotation mark is text, unless a spreadsheet has saved the file since. */
-async function readRows(
-  text: string,
-  header: TableHeader,
-  task: ImportTask,
-): Promise<RowContent[]> {
+async function readRows(text: string, header: TableHeader, task: LongTask): Promise<RowContent[]> {
   const authorIndex = getColumnIndex(header.columnNames, 'primary author');
   if (header.delimiter !== '\t' || authorIndex === -1) return readQuotedRows(text, header, task);
 
@@ -52,7 +49,7 @@ async function readRows(
 export async function readDelimitedTable(
   text: string,
   header: TableHeader,
-  task: ImportTask,
+  task: LongTask,
 ): Promise<Table> {
   const { lineIndex, columnNames } = header;
   const bodyStart = text.split('\n', lineIndex + 1).join('\n').length + 1;

@@ -2,14 +2,15 @@ import Papa from 'papaparse';
 
 import type { ImportSourceType } from '@/domain/importJob';
 
+import { createParserConfig, hasColumn } from './Table';
 import { CALIBRE } from '../../sources/calibre';
+import { ENDLEAF } from '../../sources/endleaf';
 import { GOODREADS } from '../../sources/goodreads';
 import { LIBRARY_THING } from '../../sources/libraryThing';
 import { STORY_GRAPH } from '../../sources/storyGraph';
 import type { TableSource } from '../../sources/TableSource';
-import { createParserConfig, hasColumn } from './Table';
 
-const TABLE_SOURCES = [GOODREADS, STORY_GRAPH, LIBRARY_THING, CALIBRE];
+const TABLE_SOURCES = [GOODREADS, STORY_GRAPH, LIBRARY_THING, CALIBRE, ENDLEAF];
 const DELIMITERS = [',', '\t', ';', '|'];
 
 export interface TableHeader {
@@ -20,9 +21,10 @@ export interface TableHeader {
   source: TableSource | null;
 }
 
-function detectSource(columnNames: readonly string[]): TableSource | null {
-  const source = TABLE_SOURCES.find(({ signatureColumns }) =>
-    signatureColumns.some((column) => hasColumn(columnNames, column)),
+export function detectSource(columnNames: readonly string[]): TableSource | null {
+  const isPresent = (column: string): boolean => hasColumn(columnNames, column);
+  const source = TABLE_SOURCES.find(({ signatureColumns, requiresFullSignature }) =>
+    requiresFullSignature ? signatureColumns.every(isPresent) : signatureColumns.some(isPresent),
   );
   return source ?? null;
 }
