@@ -4,24 +4,19 @@ import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { Stack } from '@/components/layout/Stack';
-import { formatCount } from '@/domain/formatting';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { ChangeList, hasChanges } from './ChangeList';
 import type { RestoreResult } from '../backup/restoreBackup';
 
-function describeResult(result: RestoreResult): { title: string; message: string } {
-  if (!hasChanges(result) && result.coverCount === 0) {
-    return { title: 'Nothing new to restore', message: 'Your library is unchanged.' };
-  }
-  const covers = result.coverCount > 0 ? `, with ${formatCount(result.coverCount, 'cover')}` : '';
-  return { title: 'Backup restored', message: `It is now part of your notebook${covers}.` };
-}
+const RESTORED_TEXT = { title: 'Backup restored', message: 'It is now part of your notebook.' };
+const UNCHANGED_TEXT = { title: 'Nothing new to restore', message: 'Your library is unchanged.' };
 
 export function RestoreSummary({ result }: { result: RestoreResult }): ReactElement {
   const navigation = useAppNavigation();
-  const { title, message } = describeResult(result);
+  const { title, message } =
+    hasChanges(result) || result.coverCount > 0 ? RESTORED_TEXT : UNCHANGED_TEXT;
   useAnnouncement(`${title}. ${message}`);
   return (
     <Screen

@@ -1,0 +1,71 @@
+import path from 'node:path';
+
+import { scene } from './scene';
+import type { AppDriver } from '../e2e/AppDriver';
+import { downloadFile } from '../e2e/downloadFile';
+
+const BACKUP_FIXTURE_PATH = path.join(__dirname, '../fixtures/backup/v1.zip');
+
+async function openBackupScreen(app: AppDriver) {
+  await app.pressTab('Settings');
+  await app.pressButton('Back up and restore');
+}
+
+scene('export and back up', async ({ app, captureState }) => {
+  await app.openPreview({ library: 'sample' });
+  await app.pressTab('Settings');
+  await app.getControl('button', 'Back up and restore').scrollIntoViewIfNeeded();
+  await captureState('export-settings');
+  await app.pressButton('Export CSV');
+  await captureState('export-csv-sheet');
+  await downloadFile(app, /^Books, /);
+
+  await app.pressButton('Back up and restore');
+  const backup = await downloadFile(app, 'Back up now');
+  await captureState('backup-overview');
+  await app.chooseFile('Choose a backup', { ...backup, buffer: backup.buffer.subarray(0, -100) });
+  await app.getText('This backup is damaged').waitFor();
+  await captureState('restore-refused');
+});
+
+scene('restore', async ({ app, captureState }) => {
+  await app.openPreview();
+  await openBackupScreen(app);
+  await app.chooseFile('Choose a backup', BACKUP_FIXTURE_PATH);
+  await app.getText('Restoring will').waitFor();
+  await captureState('restore-preview');
+  await app.pressButton('Restore');
+  await app.getText('Backup restored').waitFor();
+  await captureState('restore-result');
+  await app.pressButton('Done');
+
+  await app.pressButton(/^Tide Tables/);
+  await app.pressButton('More actions');
+  await app.pressButton('Delete book');
+  await app.pressButton('Delete');
+  await app.pressButton(/^The Salt Road/);
+  await app.pressButton('Edit book');
+  await app.fillField(/^Title/, 'The Salt Roads');
+  await app.pressButton(/^Save/);
+  await app.pressButton('Back');
+  await openBackupScreen(app);
+  await app.chooseFile('Choose a backup', BACKUP_FIXTURE_PATH);
+  await app.pressControl('switch', 'Bring back earlier versions');
+  await captureState('restore-preview-changed-since');
+});
+
+scene('backup progress', async ({ app, captureState }) => {
+  await app.openPreview({ library: 'sample' });
+  await openBackupScreen(app);
+  // Dropping zero-delay timers suspends the backup where it first yields.
+  await app.page.evaluate(() => {
+    const scheduleTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delay?: number) =>
+        delay === 0 ? 0 : scheduleTimer(handler, delay),
+    });
+  });
+  await app.pressButton('Back up now');
+  await app.getText(/^[1-9]\d?%/).waitFor();
+  await captureState('backup-progress');
+});
