@@ -63,6 +63,9 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'react-native-cloud-storage',
     './plugins/withBackupRules',
+    './plugins/withUniversalLinks',
+    // This plugin uploads source maps in release builds, which fails without a Sentry project.
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
     [
       'expo-camera',
       {

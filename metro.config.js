@@ -1,10 +1,10 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { execFileSync } = require('node:child_process');
 
 // Every phone build loads this file, so the generated book index is always current.
 execFileSync(process.execPath, ['--import', 'tsx', 'scripts/data/build.ts'], { cwd: __dirname });
 
-const config = getDefaultConfig(__dirname);
+const config = getSentryExpoConfig(__dirname);
 config.resolver.assetExts.push('tflite');
 
 module.exports = config;

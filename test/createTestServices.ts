@@ -7,6 +7,7 @@ import type { SharedFile } from '@/services/ShareSheet';
 import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakePersonalCloud } from './fakes/fakeCloudStorage';
 import { createFakeHaptics } from './fakes/fakeHaptics';
+import { createFakeLinks } from './fakes/fakeLinks';
 import { createFakeLookupServices } from './fakes/fakeLookupServices';
 import { createFakeNetworkMonitor } from './fakes/fakeNetworkMonitor';
 import { createFakeRecommendationClient } from './fakes/fakeRecommendationClient';
@@ -45,6 +46,8 @@ export function createTestServices() {
     camera: createFakeCamera(),
     ...createFakeLookupServices(),
     personalCloud: createFakePersonalCloud(),
+    links: createFakeLinks(),
+    viewCapturer: { capturePng: jest.fn(async () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47)) },
     crashReporter: { reportError: jest.fn() },
   } satisfies Services;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { CloudSection } from './CloudSection';
+import { LinksSection } from './LinksSection';
 import { RecommendationsSection } from './RecommendationsSection';
 import { ScannerSection } from './ScannerSection';
 import { ThematicSection } from './ThematicSection';
@@ -21,6 +22,7 @@ function DevPanel({ services }: { services: DevServices }): ReactElement {
       <ScannerSection />
       <CloudSection services={services} />
       <ThematicSection />
+      <LinksSection services={services} />
     </details>
   );
 }

@@ -1,5 +1,7 @@
+import { createViewShotCapturer } from '@/platform/viewShotCapturer';
 import type { Services } from '@/services/Services';
 import { createFakeHaptics } from '@test/fakes/fakeHaptics';
+import type { FakeLinks } from '@test/fakes/fakeLinks';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from '@test/fakes/fakeNetworkMonitor';
 
 import { createBrowserEmbeddingModel } from './browserEmbeddingModel';
@@ -8,6 +10,7 @@ import { createBrowserDocumentPicker, createBrowserImagePicker } from './browser
 import { createBrowserShareSheet } from './browserShareSheet';
 import { createCanvasImageResizer } from './canvasImageResizer';
 import { createDeviceKeyValueStore, loadInstallId } from './deviceStorage';
+import { createDevLinks } from './devLinks';
 import { createDevLookupServices } from './devLookupServices';
 import { createDevPersonalCloud, type DevPersonalCloud } from './devPersonalCloud';
 import { devRecommendationClient } from './devRecommendationClient';
@@ -17,6 +20,7 @@ import { devCamera } from '../camera/devCamera';
 
 /** Services, with the controls that the dev panel operates. */
 export interface DevServices extends Services {
+  links: FakeLinks;
   networkMonitor: FakeNetworkMonitor;
   personalCloud: DevPersonalCloud;
 }
@@ -46,6 +50,8 @@ export async function createDevServices(): Promise<DevServices> {
     camera: devCamera,
     ...createDevLookupServices(),
     personalCloud: createDevPersonalCloud(),
+    links: createDevLinks(),
+    viewCapturer: createViewShotCapturer(),
     crashReporter: { reportError: (error) => console.warn(error) },
   };
 }

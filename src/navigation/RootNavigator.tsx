@@ -34,6 +34,8 @@ import { AppearanceScreen } from '@/features/settings/screens/AppearanceScreen';
 import { CreditsScreen } from '@/features/settings/screens/CreditsScreen';
 import { LicensesScreen } from '@/features/settings/screens/LicensesScreen';
 import { LicenseTextScreen } from '@/features/settings/screens/LicenseTextScreen';
+import { QuoteImageScreen } from '@/features/sharing/screens/QuoteImageScreen';
+import { SharedItemScreen } from '@/features/sharing/screens/SharedItemScreen';
 import { RecentlyDeletedScreen } from '@/features/sync/screens/RecentlyDeletedScreen';
 import { useTheme, type Theme } from '@/themes/theme';
 
@@ -97,6 +99,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="DuplicateBooks" component={DuplicateBooksScreen} />
         <Stack.Screen name="MergePicker" component={MergePickerScreen} />
         <Stack.Screen name="MergeBooks" component={MergeBooksScreen} />
+        <Stack.Screen name="SharedItem" component={SharedItemScreen} />
+        <Stack.Screen name="QuoteImage" component={QuoteImageScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

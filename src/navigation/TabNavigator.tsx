@@ -11,6 +11,7 @@ import { RecommendationsScreen } from '@/features/recommendations/screens/Recomm
 import { useBackgroundLookups } from '@/features/scanner/hooks/useBackgroundLookups';
 import { SearchScreen } from '@/features/search/screens/SearchScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { useIncomingLinks } from '@/features/sharing/hooks/useIncomingLinks';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -25,7 +26,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
 };
 
 export function TabNavigator(): ReactElement {
+  // These navigate, so they run here, in the one screen that is always mounted.
   useBackgroundLookups();
+  useIncomingLinks();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -48,6 +48,9 @@ export type RootStackParamList = {
   DuplicateBooks: undefined;
   MergePicker: { bookId: string };
   MergeBooks: { bookId: string; otherBookId: string };
+  /** payload is the fragment of a share link. */
+  SharedItem: { payload: string };
+  QuoteImage: { quoteId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -11,6 +11,7 @@ import { createExpoDocumentPicker } from './expoDocumentPicker';
 import { createExpoFileSystem } from './expoFileSystem';
 import { createExpoHaptics } from './expoHaptics';
 import { createExpoImagePicker, createExpoImageResizer } from './expoImages';
+import { createExpoLinks } from './expoLinks';
 import { createExpoShareSheet } from './expoShareSheet';
 import { openExpoSqlDatabase } from './expoSqlDatabase';
 import { createHttpCoverDownloader, createHttpLookupTier } from './httpLookup';
@@ -20,11 +21,15 @@ import { createMlKitTextRecognizer } from './mlKitTextRecognizer';
 import { createMmkvKeyValueStore } from './mmkvKeyValueStore';
 import { createNativePersonalCloud } from './nativePersonalCloud';
 import { createNetInfoMonitor } from './netInfoMonitor';
+import { createSentryCrashReporter } from './sentryCrashReporter';
 import { createTfliteEmbeddingModel } from './tfliteEmbeddingModel';
+import { createViewShotCapturer } from './viewShotCapturer';
 
 export function createNativeServices(): Services {
-  const { lookupUrls, recommendationsUrl } = readConfiguration();
+  const { lookupUrls, recommendationsUrl, sentryDsn, shareBaseUrl } = readConfiguration();
   return {
+    // First, so that it can report a failure in any adapter below.
+    crashReporter: createSentryCrashReporter(sentryDsn),
     installId: loadInstallId(),
     createUuid: randomUUID,
     openSqlDatabase: () => openExpoSqlDatabase('endleaf.db'),
@@ -51,6 +56,7 @@ export function createNativeServices(): Services {
     lookupProviders: lookupUrls.map(createHttpLookupTier),
     coverDownloader: createHttpCoverDownloader(),
     personalCloud: createNativePersonalCloud(),
-    crashReporter: { reportError: (error) => console.error(error) },
+    links: createExpoLinks(shareBaseUrl),
+    viewCapturer: createViewShotCapturer(),
   };
 }

@@ -7,12 +7,14 @@ import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { ImagePicker, ImageResizer } from './ImageServices';
 import type { KeyValueStore } from './KeyValueStore';
+import type { Links } from './Links';
 import type { LookupServices } from './LookupServices';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { RecommendationClient } from './RecommendationClient';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlDatabase } from './SqlDatabase';
 import type { TextRecognizer } from './TextRecognizer';
+import type { ViewCapturer } from './ViewCapturer';
 
 /** Everything that needs the device or the network. Each entry point passes its own to App. */
 export interface Services extends LookupServices {
@@ -36,5 +38,7 @@ export interface Services extends LookupServices {
   textRecognizer: TextRecognizer;
   camera: Camera;
   personalCloud: PersonalCloud;
+  links: Links;
+  viewCapturer: ViewCapturer;
   crashReporter: CrashReporter;
 }

@@ -10,6 +10,7 @@ import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { formatList } from '@/domain/formatting';
 import { useExportBookAction } from '@/features/export/hooks/useExportBookAction';
+import { ShareBookButton } from '@/features/sharing/components/ShareBookButton';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -54,6 +55,7 @@ export function BookMenu({ detail: { book, counts } }: { detail: BookDetail }): 
 
   return (
     <>
+      <ShareBookButton book={book} />
       <IconButton
         icon={PencilEdit02Icon}
         label="Edit book"
