@@ -33,9 +33,13 @@ export function MergeCandidate({
   const title = formatBookTitle(book);
   const description = [
     formatAuthors(book.authors),
-    joinDetails([book.publisher, book.year !== null && formatYear(book.year)]),
+    joinDetails([
+      book.publisher,
+      book.year !== null && formatYear(book.year),
+      STATUS_NAMES[book.status],
+    ]),
     book.isbn13,
-    joinDetails([STATUS_NAMES[book.status], ...listContentCounts(counts)]),
+    listContentCounts(counts).join(', '),
   ]
     .filter(Boolean)
     .join('\n');

@@ -20,6 +20,7 @@ async function removeTag() {
   await pressButton(/^scifi,/);
   await pressButton('Remove tag');
   await pressButton('Remove');
+  await screen.findByText('Removed “scifi”');
   await waitUntilGone('scifi');
 }
 

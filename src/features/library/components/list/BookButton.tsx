@@ -1,13 +1,15 @@
+import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { CheckMark } from '@/components/controls/CheckMark';
 import { Touchable } from '@/components/controls/Touchable';
+import { Icon } from '@/components/Icon';
 import { formatBookTitle, STATUS_NAMES } from '@/domain/formatting';
 import type { BookSummary } from '@/domain/records';
 import type { BookSelection } from '@/features/organize/hooks/useBookSelection';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useTheme } from '@/themes/theme';
+import { applyOpacity } from '@/themes/colors';
+import { createThemedStyles } from '@/themes/theme';
 import { RADII } from '@/themes/tokens';
 
 export interface CollectionRowProps {
@@ -25,7 +27,7 @@ interface BookButtonProps {
 /** The touch target of one book. It opens the book, or is a checkbox in selection mode. */
 export function BookButton({ book, selection, style, children }: BookButtonProps): ReactElement {
   const navigation = useAppNavigation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const isChecked = selection.bookIds?.has(book.id);
   const isSelecting = isChecked !== undefined;
   const toggleBook = (): void => selection.toggleBook(book.id);
@@ -42,14 +44,28 @@ export function BookButton({ book, selection, style, children }: BookButtonProps
     >
       {children}
       {isSelecting && (
-        <View style={[styles.checkMark, { backgroundColor: colors.surface }]}>
-          <CheckMark isChecked={isChecked} shape="round" />
+        <View style={[styles.checkMark, isChecked && styles.checkedMark]}>
+          {isChecked && <Icon source={Tick02Icon} size={18} color="onPrimary" />}
         </View>
       )}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  checkMark: { position: 'absolute', top: 5, left: 5, padding: 2, borderRadius: RADII.full },
-});
+const useStyles = createThemedStyles((colors) => ({
+  checkMark: {
+    position: 'absolute',
+    top: 4,
+    left: 4,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+    borderWidth: 1.5,
+    borderColor: colors.onPrimary,
+    backgroundColor: applyOpacity(colors.onQuoteSurface, 0.25),
+    boxShadow: `0 0 3px ${colors.scrim}`,
+  },
+  checkedMark: { backgroundColor: colors.primary },
+}));
