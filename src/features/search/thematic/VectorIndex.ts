@@ -19,11 +19,11 @@ export type KeyFilter = (key: number) => boolean;
 
 /** How many rows get an exact cosine: the greatest of these three. */
 const MIN_SHORTLIST_LENGTH = 300;
-const SHORTLIST_SHARE_OF_ROWS = 0.015;
+const SHORTLIST_SHARE_OF_ROWS = 0.01;
 const SHORTLIST_PER_RESULT = 4;
 
 /** The magnitudes from which a query dimension counts 1, 2 and 4 times, in standard deviations. */
-const WEIGHT_THRESHOLDS = [0.55, 1, 1.9];
+const WEIGHT_THRESHOLDS = [0.8, 1.5, 2.7];
 
 const GROWTH_FACTOR = 1.125;
 const MIN_GROWTH = 256;

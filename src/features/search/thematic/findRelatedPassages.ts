@@ -19,7 +19,7 @@ export interface RelatedPassage extends AnnotationWithBook {
 export const MAX_RELATED_PASSAGE_COUNT = 3;
 
 /** Stricter than search, because the reader did not ask for these passages. */
-const MIN_RELATED_SIMILARITY = 0.45;
+const MIN_RELATED_SIMILARITY = 0.4;
 
 async function findClosestInOtherBooks(
   reader: SqlReader,

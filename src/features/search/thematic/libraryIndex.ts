@@ -32,7 +32,7 @@ export interface LibraryIndex {
 }
 
 const INDEXED_TYPES: IndexedType[] = ['book', 'note', 'quote'];
-const LOAD_BATCH_SIZE = 1000;
+const LOAD_BATCH_SIZE = 500;
 
 export function createLibraryIndex(database: Database): LibraryIndex {
   const indexes = { book: new VectorIndex(), note: new VectorIndex(), quote: new VectorIndex() };

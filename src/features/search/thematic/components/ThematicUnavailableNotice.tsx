@@ -13,13 +13,11 @@ export function ThematicUnavailableNotice(): ReactElement | null {
 
   if (availability === 'available') return null;
   if (availability === 'unsupported') {
-    return (
-      <Notice message="Thematic search needs more memory than this phone has. Keyword search works as usual." />
-    );
+    return <Notice message="Thematic search needs more memory than this phone has." />;
   }
   return (
     <View>
-      <Notice message="Thematic search could not start on this phone. Keyword search works as usual." />
+      <Notice message="Thematic search could not start on this phone." />
       <Button
         variant="text"
         label="Try again"
