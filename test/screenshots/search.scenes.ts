@@ -30,9 +30,17 @@ scene('browsing passages', async ({ app, captureState }) => {
   await app.openPreview({ library: 'sample' });
   await app.pressTab('Search');
   await app.pressButton(/^All notes/);
+  await app.getText(/^Every chapter opens/).waitFor();
   await captureState('passages-notes');
   await app.fillField('Search notes', 'chap');
   await captureState('passages-matches');
+  await app.pressButton('Clear search');
+  await app.pressButton('Filter by tags');
+  await captureState('passages-tag-sheet');
+  await app.pressButton('Done');
+  await app.pressButton('Back');
+  await app.pressButton(/^Favourites/);
+  await captureState('passages-favorites');
   await app.pressButton('Back');
   await app.pressButton(/^All quotes/);
   await captureState('passages-quotes');
@@ -42,17 +50,6 @@ scene('browsing passages', async ({ app, captureState }) => {
   await captureState('passages-filtered');
   await app.fillField('Search quotes', 'zeppelin');
   await captureState('passages-no-matches');
-});
-
-scene('passages in a large library', async ({ app, captureState }) => {
-  await app.openPreview({ library: 'large' });
-  await app.pressTab('Search');
-  await app.pressButton(/^Favourites/);
-  await app.getControl('button', 'Remove from favourites').first().waitFor();
-  await captureState('passages-favorites');
-  await app.pressButton('Filter by tags');
-  await app.pressControl('checkbox', 'grief, tag');
-  await captureState('passages-tag-sheet');
 });
 
 scene('search in one book', async ({ app, captureState }) => {

@@ -21,19 +21,18 @@ function NoKeywordMatches({ search }: { search: Search }): ReactElement {
   );
 }
 
-interface SearchContentProps {
+interface ActiveViewProps {
   search: Search;
   /** Limits the search to the notes and quotes of this book. */
   bookId?: string;
-  idleContent: ReactElement;
 }
 
-/** What lies under the SearchToolbar. Each view scrolls by itself. */
-export function SearchContent({ search, bookId, idleContent }: SearchContentProps): ReactElement {
+/** Each view scrolls by itself. */
+function ActiveView({ search, bookId }: ActiveViewProps): ReactElement | null {
   const { view } = search;
   switch (view.kind) {
     case 'idle':
-      return <ScrollBody>{idleContent}</ScrollBody>;
+      return null;
     case 'keyword':
       return (
         <KeywordResults
@@ -53,4 +52,20 @@ export function SearchContent({ search, bookId, idleContent }: SearchContentProp
         />
       );
   }
+}
+
+interface SearchContentProps extends ActiveViewProps {
+  idleContent: ReactElement;
+}
+
+/** `idleContent` stays mounted during a search, so clearing the field shows it without a reload. */
+export function SearchContent({ search, bookId, idleContent }: SearchContentProps): ReactElement {
+  return (
+    <>
+      <ScrollBody isHidden={search.view.kind !== 'idle'} shouldShowTop={search.hasFocusedField}>
+        {idleContent}
+      </ScrollBody>
+      <ActiveView search={search} bookId={bookId} />
+    </>
+  );
 }

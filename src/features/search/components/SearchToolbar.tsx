@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { SearchField } from '@/components/fields/SearchField';
+import { useLayout } from '@/themes/layout';
 
 import type { Search } from '../hooks/useSearch';
 import { ThematicUnavailableNotice } from '../thematic/components/ThematicUnavailableNotice';
@@ -13,10 +14,16 @@ interface SearchToolbarProps {
   autoFocus?: boolean;
 }
 
-export function SearchToolbar({ search, ...fieldProps }: SearchToolbarProps): ReactElement {
+export function SearchToolbar({
+  search,
+  placeholder,
+  ...fieldProps
+}: SearchToolbarProps): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <>
       <SearchField
+        placeholder={isLargeText ? 'Word or idea' : placeholder}
         value={search.text}
         onChangeText={search.setText}
         onFocus={search.markFieldFocused}

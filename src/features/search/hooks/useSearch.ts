@@ -6,7 +6,7 @@ import { useRecentSearches } from './useRecentSearches';
 import type { RecentSearch, SearchMode } from '../recentSearches';
 import { useIsThematicAvailable } from '../thematic/hooks/useThematicEngine';
 
-/** What the Search tab shows under its field. SearchContent has one case for each kind. */
+/** What the Search tab shows under its field. ActiveView has one case for each kind. */
 export type SearchView = { kind: 'idle' } | { kind: SearchMode; query: string };
 
 export interface Search {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildBook, buildQuote } from '@test/builders';
 import { fillField, pressButton, pressControl, pressTab, renderApp } from '@test/renderApp';
@@ -10,7 +10,7 @@ const records = [
   moonBook,
   buildQuote({ bookId: saltBook.id, createdAt: 3, text: 'High tide', tags: ['sea'] }),
   buildQuote({ bookId: saltBook.id, createdAt: 2, text: 'Dry land', favorite: true }),
-  buildQuote({ bookId: moonBook.id, createdAt: 1, text: 'Low tide' }),
+  buildQuote({ bookId: moonBook.id, createdAt: 1, text: 'Low tide', tags: ['night', 'sky'] }),
 ];
 
 async function openCollection(name: RegExp) {
@@ -43,6 +43,15 @@ describe('PassagesScreen', () => {
     await openCollection(/^All quotes/);
     await pressControl('checkbox', 'sea, tag');
     await expectQuotes(['High tide']);
+  });
+
+  it('filters by a tag found in the tag sheet', async () => {
+    await openCollection(/^All quotes/);
+    await pressButton('Filter by tags');
+    await fillField('Find a tag', 'NIG');
+    await userEvent.press(screen.getAllByRole('checkbox').at(-1));
+    await pressButton('Done');
+    await expectQuotes(['Low tide']);
   });
 
   it('searches within the filter', async () => {

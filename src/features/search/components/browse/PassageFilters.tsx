@@ -19,6 +19,8 @@ import type { PassageBrowser } from '../../hooks/usePassageBrowser';
 import { useTagOptions } from '../../hooks/useTagOptions';
 
 const MAX_INLINE_TAG_COUNT = 8;
+/** From this count on, the tags overflow a phone's width, so a sheet offers them too. */
+const MIN_SHEET_TAG_COUNT = 3;
 const MAX_BOOK_CHIP_WIDTH_FRACTION = 0.7;
 const BOOK_CHIP_ICONS = { icon: Book02Icon, trailingIcon: ArrowDown01Icon };
 
@@ -64,7 +66,7 @@ export function PassageFilters({ browser }: { browser: PassageBrowser }): ReactE
         ) : (
           <SelectedBookChip bookId={filter.bookId} onPress={bookSheet.open} />
         )}
-        {tagOptions.length > MAX_INLINE_TAG_COUNT && (
+        {tagOptions.length >= MIN_SHEET_TAG_COUNT && (
           <Chip
             label="Tags"
             accessibilityLabel="Filter by tags"
