@@ -14,6 +14,8 @@ import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
 import { useQuoteViewRecording } from '@/features/search/hooks/useQuoteViewRecording';
 import { RelatedPassages } from '@/features/search/thematic/components/RelatedPassages';
+import { CopyNoteButton } from '@/features/sharing/components/CopyNoteButton';
+import { ShareQuoteButton } from '@/features/sharing/components/ShareQuoteButton';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -39,6 +41,11 @@ export function AnnotationDetailScreen({
     navigation.navigate('AnnotationEditor', { type, annotationId, bookId: book.id });
   const actions = (
     <>
+      {annotation.type === 'quote' ? (
+        <ShareQuoteButton quote={annotation} book={book} />
+      ) : (
+        <CopyNoteButton note={annotation} />
+      )}
       <IconButton icon={PencilEdit02Icon} label={`Edit ${type}`} onPress={openEditor} />
       <IconButton
         icon={Delete02Icon}
