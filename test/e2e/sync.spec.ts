@@ -1,15 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { AppDriver, test } from './AppDriver';
-
-async function syncDevices(...devices: AppDriver[]) {
-  for (const device of devices) {
-    await device.pressTab('Settings');
-    await device.pressButton(/^Sync now/);
-    await expect(device.getText(/^Synced$/)).toBeVisible();
-    await device.pressTab('Library');
-  }
-}
+import { editSampleNote, syncDevices } from './syncSteps';
 
 test('an edit and a deletion travel between two devices', async ({ app: phone, context }) => {
   const tablet = new AppDriver(await context.newPage());
@@ -18,14 +10,7 @@ test('an edit and a deletion travel between two devices', async ({ app: phone, c
   await syncDevices(phone, tablet);
 
   await test.step('an edit on the tablet reaches the phone', async () => {
-    await tablet.pressButton(/^The Salt Regent/);
-    await tablet.pressTab(/^Notes/);
-    await tablet.pressButton(/^Every chapter opens/);
-    await tablet.pressButton('Edit note');
-    await tablet.fillField(/^Note/, 'The table is bare by the last chapter.');
-    await tablet.pressButton('Save');
-    await tablet.pressButton('Back');
-    await tablet.pressButton('Back');
+    await editSampleNote(tablet, 'The table is bare by the last chapter.');
     await syncDevices(tablet, phone);
 
     await phone.pressButton(/^The Salt Regent/);

@@ -1,4 +1,6 @@
 import { scene } from './scene';
+import { AppDriver } from '../e2e/AppDriver';
+import { editSampleNote, syncDevices } from '../e2e/syncSteps';
 
 const BADGES = {
   signedOut: 'Signed out',
@@ -68,4 +70,26 @@ scene('recently deleted', async ({ app, captureState }) => {
   await app.pressButton('Delete');
   await app.getText('Nothing deleted').waitFor();
   await captureState('recently-deleted-empty');
+});
+
+scene('conflict', async ({ app: phone, context, captureState }) => {
+  const tablet = new AppDriver(await context.newPage());
+  await phone.openPreview({ library: 'sample' });
+  await phone.pressTab('Settings');
+  await phone.getText(/^Synced$/).waitFor();
+  await phone.setOffline(true);
+  await phone.pressTab('Library');
+  await tablet.openPreview({ device: '2' });
+
+  await editSampleNote(phone, 'Each meal is smaller than the one before.');
+  await editSampleNote(tablet, 'The table is bare by the last chapter.');
+  await syncDevices(tablet);
+  await phone.setOffline(false);
+
+  await phone.getText(/^Changed on two devices/).waitFor();
+  await captureState('sync-conflict-toast');
+  await phone.pressTab('Settings');
+  await phone.pressButton('Recently deleted');
+  await phone.pressButton(/^Each meal/);
+  await captureState('recently-deleted-conflict');
 });

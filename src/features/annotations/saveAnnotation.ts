@@ -3,6 +3,7 @@ import type { Transaction } from '@/database/Database';
 import { listMergedBooks } from '@/database/deletedRecordRepository';
 import { getRecord } from '@/database/readRecords';
 import { createRecordKeys, saveRecords } from '@/database/writeRecords';
+import { createMergeResolver } from '@/domain/bookMerge';
 import {
   createBookContent,
   createNoteContent,
@@ -11,7 +12,6 @@ import {
   markRestored,
 } from '@/domain/recordContent';
 import type { Annotation, BookSummary, RecordContent } from '@/domain/records';
-import { createMergeResolver } from '@/features/sync/engine/merges';
 
 import {
   convertToAnnotationFields,

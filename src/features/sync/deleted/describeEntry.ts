@@ -6,6 +6,7 @@ import {
   formatList,
   joinDetails,
 } from '@/domain/formatting';
+import { formatLocation } from '@/domain/locations';
 import type { DeletionReason, LibraryRecord } from '@/domain/records';
 
 import type { BookEntry, DeletedEntry, TextEntry } from './deletedEntries';
@@ -102,15 +103,25 @@ function getEntryText({ record }: TextEntry): string {
   return record.type === 'crossRef' ? (record.comment ?? '') : record.text;
 }
 
+function formatTextDetails({ record, books }: TextEntry): string {
+  if (record.type === 'researchLink') return record.template;
+  const titles = formatList(books.filter((book) => !book.purged).map(formatBookTitle));
+  if (record.type === 'crossRef') return titles;
+  return joinDetails([
+    titles,
+    record.location && formatLocation(record.location),
+    record.tags.join(', '),
+  ]);
+}
+
 function describeTextEntry(entry: TextEntry): EntryDescription {
-  const { record, books } = entry;
+  const { record } = entry;
   const noun = TYPE_NOUNS[record.type];
-  const titles = books.filter((book) => !book.purged).map(formatBookTitle);
   return {
     noun,
     reason: formatReason(record),
     text: getEntryText(entry),
-    details: record.type === 'researchLink' ? record.template : formatList(titles),
+    details: formatTextDetails(entry),
     restoreHint: formatTextRestoreHint(entry),
     purgeSubject: `This ${noun.toLowerCase()}`,
   };

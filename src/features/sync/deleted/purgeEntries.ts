@@ -7,6 +7,7 @@ import {
 } from '@/database/deletedRecordRepository';
 import { getRecords } from '@/database/readRecords';
 import { saveRecords } from '@/database/writeRecords';
+import { createMergeResolver } from '@/domain/bookMerge';
 import { groupByKey } from '@/domain/collections';
 import {
   createBookContent,
@@ -19,7 +20,6 @@ import {
 import type { LibraryRecord, RecordContent } from '@/domain/records';
 
 import { formatRecordKey } from './deletedEntries';
-import { createMergeResolver } from '../engine/merges';
 
 /** Starts from a blank record, so that a field added later cannot survive a purge by oversight. */
 function createBlankContent(record: LibraryRecord): RecordContent {
@@ -72,15 +72,19 @@ async function listBookEntryRecords(
   return [...books, ...duplicates, ...(await listDeletedWithBooks(transaction, bookIds))];
 }
 
-/** Delete forever. An entry that sync has restored since the reader chose it is skipped. */
+/**
+ * Delete forever. An entry that sync has restored since the reader chose it is skipped. Returns the
+ * ids of the purged records.
+ */
 export async function purgeEntries(
   transaction: Transaction,
   keys: readonly RecordKey[],
-): Promise<void> {
+): Promise<string[]> {
   const chosenKeys = new Set(keys.map(formatRecordKey));
   const listedKeys = (await listDeletedEntryKeys(transaction)).filter((key) =>
     chosenKeys.has(formatRecordKey(key)),
   );
+  const purgedIds: string[] = [];
   for (const [type, group] of groupByKey(listedKeys, (key) => key.type)) {
     const ids = group.map(({ id }) => id);
     const records =
@@ -88,5 +92,7 @@ export async function purgeEntries(
         ? await listBookEntryRecords(transaction, ids)
         : await getRecords(transaction, type, ids);
     await saveRecords(transaction, records.map(createPurgedTombstone), 'reader');
+    for (const { id } of records) purgedIds.push(id);
   }
+  return purgedIds;
 }

@@ -11,6 +11,7 @@ import {
 } from '@/database/deletedRecordRepository';
 import { getRecord } from '@/database/readRecords';
 import { createRecordKeys, saveRecords } from '@/database/writeRecords';
+import { createMergeResolver } from '@/domain/bookMerge';
 import { computeContentHash } from '@/domain/contentHash';
 import { normalizeLabels } from '@/domain/labels';
 import { createBookContent, createNoteContent, markRestored } from '@/domain/recordContent';
@@ -18,7 +19,6 @@ import type { Book, CrossRef } from '@/domain/records';
 
 import { createPurgedTombstone } from './purgeEntries';
 import { createConflictCopy, hasDisplacedText } from '../engine/conflicts';
-import { createMergeResolver } from '../engine/merges';
 
 export const RECOVERY_BOOK_TITLE = 'Recovered notes';
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { listDeletedEntryKeys, type RecordKey } from '@/database/deletedRecordRepository';
 import { formatCount } from '@/domain/formatting';
+import { useDiscardDrafts } from '@/features/annotations/hooks/useAnnotationDraft';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useDisclosure, type Disclosure } from '@/hooks/useDisclosure';
@@ -54,6 +55,7 @@ export function useRecentlyDeleted(): RecentlyDeleted {
   const database = useDatabase();
   const entries = usePagedQuery(['deletedEntries'], listDeletedEntries);
   const purgeScope = usePurgeScope();
+  const discardDrafts = useDiscardDrafts();
   const entrySheet = useDisclosure();
   const purgeDialog = useDisclosure();
   const [selectedEntry, setSelectedEntry] = useState<DeletedEntry | null>(null);
@@ -77,7 +79,10 @@ export function useRecentlyDeleted(): RecentlyDeleted {
   });
   const confirmPurge = useWriteAction(
     (transaction) => purgeEntries(transaction, purgeRequest.keys),
-    () => showToast({ message: 'Deleted forever' }),
+    (purgedIds) => {
+      discardDrafts(purgedIds);
+      showToast({ message: 'Deleted forever' });
+    },
   );
 
   return {

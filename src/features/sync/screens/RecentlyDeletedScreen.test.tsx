@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRecord } from '@/database/readRecords';
 import { markDeleted } from '@/domain/recordContent';
@@ -64,4 +64,22 @@ it('shows the empty state after Delete all', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('Nothing deleted')).toBeOnTheScreen();
+});
+
+it('discards the unsaved draft of a note that is deleted forever', async () => {
+  const { services } = await renderApp({ records: [book, note] });
+  await pressButton(/^The Salt Road/);
+  await pressButton(/^A note/);
+  await pressButton('Edit note');
+  fireEvent.changeText(await screen.findByDisplayValue(note.text), 'An unsaved change');
+  for (const name of ['Close', 'Delete note']) await pressButton(name);
+  await screen.findByText('No notes yet');
+  await pressButton('Back');
+  await pressTab('Settings');
+  expect(services.keyValueStore.getItem('annotationDrafts')).toContain(note.text);
+
+  for (const name of ['Recently deleted', 'Delete all', 'Delete']) await pressButton(name);
+
+  await screen.findByText('Deleted forever');
+  expect(services.keyValueStore.getItem('annotationDrafts')).not.toContain(note.text);
 });

@@ -53,7 +53,7 @@ export function RecentlyDeletedScreen(): ReactElement {
           <EmptyState
             illustration="page"
             title="Nothing deleted"
-            message="Books, notes and quotes that you delete wait here, in case you want them back."
+            message="Deleted books, notes and quotes wait here in case you want them."
           >
             <Button variant="outlined" label="Back to Settings" onPress={navigation.goBack} />
           </EmptyState>
