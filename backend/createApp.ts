@@ -6,7 +6,6 @@ import type { IncomingMessage } from 'node:http';
 import {
   MAX_DESCRIPTOR_COUNT,
   recommendationRequestSchema,
-  type RecommendationReply,
 } from '@/domain/recommendations/recommendationSchemas';
 
 import { buildCatalogIndex } from './buildCatalogIndex';
@@ -50,8 +49,10 @@ export function createApp(catalog: readonly CatalogBook[], options: AppOptions):
     const request = recommendationRequestSchema.safeParse(await readJsonBody(incoming));
     if (!request.success) return context.json({ error: INVALID_REQUEST_MESSAGE }, 400);
 
-    const reply: RecommendationReply = { books: rankBooks(index, request.data.descriptors) };
-    return context.json(reply);
+    const entries = rankBooks(index, request.data.descriptors).map(({ replyJson }) => replyJson);
+    return new Response(`{"books":[${entries.join(',')}]}`, {
+      headers: { 'Content-Type': 'application/json' },
+    });
   });
 
   app.notFound((context) => context.json({ error: 'route not found' }, 404));

@@ -21,7 +21,7 @@ function rankTitles(catalog: CatalogBook[], weights: DescriptorWeights): string[
     key: key as DescriptorKey,
     weight,
   }));
-  return rankBooks(buildCatalogIndex(catalog), descriptors).map(({ title }) => title);
+  return rankBooks(buildCatalogIndex(catalog), descriptors).map(({ book }) => book.title);
 }
 
 describe('rankBooks', () => {
@@ -81,6 +81,15 @@ describe('rankBooks', () => {
     expect(rankTitles(catalog, { sea: 1 })).toHaveLength(2);
   });
 
+  it('lists a second book of an author after the other authors', () => {
+    const catalog = [
+      ...buildBooks(2, { sea: 1 }, { title: 'Reed', authors: ['C. S. Reed'] }),
+      buildCatalogBook({ sea: 0.5 }, { title: 'Other' }),
+    ];
+
+    expect(rankTitles(catalog, { sea: 1 })).toEqual(['Reed', 'Other', 'Reed']);
+  });
+
   it('omits a later volume of a series', () => {
     const catalog = [
       buildCatalogBook({ sea: 1 }, { title: 'First' }),
@@ -128,7 +137,7 @@ describe('rankBooks', () => {
 
     fc.assert(
       fc.property(fc.array(descriptor, { minLength: 1, maxLength: 12 }), (descriptors) => {
-        const isbns = rankBooks(index, descriptors).map(({ isbn13 }) => isbn13);
+        const isbns = rankBooks(index, descriptors).map(({ book }) => book.isbn13);
         return isbns.length > 0 && new Set(isbns).size === isbns.length;
       }),
     );

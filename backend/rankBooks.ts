@@ -1,13 +1,16 @@
 import {
   MAX_RECOMMENDED_BOOK_COUNT,
-  type RecommendedBook,
   type WeightedDescriptor,
 } from '@/domain/recommendations/recommendationSchemas';
 
 import type { Candidate, CatalogIndex } from './buildCatalogIndex';
-import { getPenalties, scoreCandidates, type Interest } from './scoreCandidates';
+import { getPenalties, scoreCandidates, sumImportance, type Interest } from './scoreCandidates';
 
 const MAX_BOOKS_PER_AUTHOR = 2;
+
+/** Each interest scores this many candidates, plus its share of SHARED_CANDIDATE_COUNT. */
+const MIN_CANDIDATE_COUNT = 10;
+const SHARED_CANDIDATE_COUNT = 160;
 
 /** Replaces the score of a candidate that has left its queue. Real scores are never negative. */
 const REMOVED_SCORE = -1;
@@ -15,7 +18,7 @@ const REMOVED_SCORE = -1;
 interface CandidateQueue {
   importance: number;
   candidates: readonly Candidate[];
-  scores: Float64Array;
+  scores: number[];
   selectedCount: number;
 }
 
@@ -34,12 +37,17 @@ function getInterests(index: CatalogIndex, descriptors: readonly WeightedDescrip
 
 function createQueues(interests: readonly Interest[]): CandidateQueue[] {
   const penalties = getPenalties(interests);
-  return interests.map(({ shortlist, importance }) => ({
-    importance,
-    candidates: shortlist.candidates,
-    scores: scoreCandidates(shortlist, interests, penalties),
-    selectedCount: 0,
-  }));
+  const totalImportance = sumImportance(interests);
+  return interests.map(({ shortlist, importance }) => {
+    const share = importance / totalImportance;
+    const candidateCount = MIN_CANDIDATE_COUNT + Math.round(share * SHARED_CANDIDATE_COUNT);
+    return {
+      importance,
+      candidates: shortlist.candidates,
+      scores: scoreCandidates(shortlist, candidateCount, interests, penalties),
+      selectedCount: 0,
+    };
+  });
 }
 
 /** The Sainte-Laguë quotient, which gives each queue results in proportion to its importance. */
@@ -63,33 +71,47 @@ function removeBestCandidate({ candidates, scores }: CandidateQueue): Candidate 
   return candidates[bestIndex];
 }
 
-/** Ranks the catalog for one reader. The interests take turns, so that each is represented. */
+/** Returns the most books that any author of the candidate has among the results. */
+function getAuthorBookCount(
+  { authorKeys }: Candidate,
+  bookCountsByAuthor: ReadonlyMap<string, number>,
+): number {
+  return authorKeys.reduce((max, key) => Math.max(max, bookCountsByAuthor.get(key) ?? 0), 0);
+}
+
+/**
+ * Ranks the catalog for one reader. The interests take turns, so that each is represented, and
+ * every author's first book precedes any author's second.
+ */
 export function rankBooks(
   index: CatalogIndex,
   descriptors: readonly WeightedDescriptor[],
-): RecommendedBook[] {
-  let queues = createQueues(getInterests(index, descriptors));
-  const booksByIsbn = new Map<string, RecommendedBook>();
+): Candidate[] {
+  const queues = createQueues(getInterests(index, descriptors));
+  const results: Candidate[] = [];
+  const repeatedAuthorResults: Candidate[] = [];
   const bookCountsByAuthor = new Map<string, number>();
 
-  while (queues.length > 0 && booksByIsbn.size < MAX_RECOMMENDED_BOOK_COUNT) {
+  while (queues.length > 0 && results.length < MAX_RECOMMENDED_BOOK_COUNT) {
     const queue = queues.reduce((best, next) =>
       getPriority(next) > getPriority(best) ? next : best,
     );
     const candidate = removeBestCandidate(queue);
     if (!candidate) {
-      queues = queues.filter((otherQueue) => otherQueue !== queue);
+      queues.splice(queues.indexOf(queue), 1);
       continue;
     }
-    const { book, authorKeys } = candidate;
-    if (booksByIsbn.has(book.isbn13)) continue;
-    if (authorKeys.some((key) => (bookCountsByAuthor.get(key) ?? 0) >= MAX_BOOKS_PER_AUTHOR))
-      continue;
+    const authorBookCount = getAuthorBookCount(candidate, bookCountsByAuthor);
+    if (authorBookCount >= MAX_BOOKS_PER_AUTHOR || results.includes(candidate)) continue;
 
-    booksByIsbn.set(book.isbn13, book);
+    results.push(candidate);
+    if (authorBookCount > 0) repeatedAuthorResults.push(candidate);
     queue.selectedCount += 1;
-    for (const key of authorKeys)
+    for (const key of candidate.authorKeys) {
       bookCountsByAuthor.set(key, (bookCountsByAuthor.get(key) ?? 0) + 1);
+    }
   }
-  return [...booksByIsbn.values()];
+  return results
+    .filter((candidate) => !repeatedAuthorResults.includes(candidate))
+    .concat(repeatedAuthorResults);
 }

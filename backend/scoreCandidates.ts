@@ -1,6 +1,6 @@
 import { DESCRIPTOR_KEYS, type DescriptorKey } from '@/domain/recommendations/descriptors';
 
-import type { Shortlist } from './buildCatalogIndex';
+import { MAX_MATRIX_WEIGHT, type Shortlist } from './buildCatalogIndex';
 
 /** A requested descriptor. `importance` is the reader's weight times the descriptor's rarity. */
 export interface Interest {
@@ -28,15 +28,17 @@ const MAX_CATEGORY_PENALTY = 0.6;
 
 const ROW_INDEXES = new Map(DESCRIPTOR_KEYS.map((key, index) => [key, index]));
 
+export function sumImportance(interests: readonly Interest[]): number {
+  return interests.reduce((sum, { importance }) => sum + importance, 0);
+}
+
 /** Lists the penalties for the audiences, forms and categories that were not requested. */
 export function getPenalties(interests: readonly Interest[]): Penalty[] {
-  let fictionImportance = 0;
-  let totalImportance = 0;
-  for (const { shortlist, importance } of interests) {
-    fictionImportance += importance * shortlist.fictionShare;
-    totalImportance += importance;
-  }
-  const fictionShare = fictionImportance / totalImportance;
+  const fictionImportance = interests.reduce(
+    (sum, { shortlist, importance }) => sum + importance * shortlist.fictionShare,
+    0,
+  );
+  const fictionShare = fictionImportance / sumImportance(interests);
   const penalties: Penalty[] = [
     ...AUDIENCE_AND_FORM_PENALTIES,
     { key: 'fiction', share: MAX_CATEGORY_PENALTY * (1 - fictionShare) },
@@ -45,26 +47,31 @@ export function getPenalties(interests: readonly Interest[]): Penalty[] {
   return penalties.filter((penalty) => !interests.some(({ key }) => key === penalty.key));
 }
 
-/** Scores each candidate of `shortlist`: its base score times its match with all `interests`. */
+/** Scores the first `maxCount` candidates: the base score times the match with all `interests`. */
 export function scoreCandidates(
   { baseScores, weightMatrix }: Shortlist,
+  maxCount: number,
   interests: readonly Interest[],
   penalties: readonly Penalty[],
-): Float64Array {
-  const candidateCount = baseScores.length;
-  const scores = new Float64Array(candidateCount);
+): number[] {
+  const columnCount = baseScores.length;
+  const scores = baseScores.slice(0, maxCount).fill(0);
+
   for (const { key, importance } of interests) {
-    const rowOffset = (ROW_INDEXES.get(key) ?? 0) * candidateCount;
-    for (let index = 0; index < candidateCount; index += 1) {
-      const weight = (weightMatrix[rowOffset + index] ?? 0) / 100;
+    const rowOffset = (ROW_INDEXES.get(key) ?? 0) * columnCount;
+    for (let index = 0; index < scores.length; index += 1) {
+      const weight = weightMatrix[rowOffset + index];
+      if (!weight) continue;
       scores[index] = (scores[index] ?? 0) + importance * weight * (baseScores[index] ?? 0);
     }
   }
   for (const { key, share } of penalties) {
-    const rowOffset = (ROW_INDEXES.get(key) ?? 0) * candidateCount;
-    for (let index = 0; index < candidateCount; index += 1) {
-      const weight = (weightMatrix[rowOffset + index] ?? 0) / 100;
-      scores[index] = (scores[index] ?? 0) * (1 - share * weight);
+    const rowOffset = (ROW_INDEXES.get(key) ?? 0) * columnCount;
+    const sharePerWeight = share / MAX_MATRIX_WEIGHT;
+    for (let index = 0; index < scores.length; index += 1) {
+      const weight = weightMatrix[rowOffset + index];
+      if (!weight) continue;
+      scores[index] = (scores[index] ?? 0) * (1 - sharePerWeight * weight);
     }
   }
   return scores;
