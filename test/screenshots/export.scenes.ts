@@ -66,6 +66,6 @@ scene('backup progress', async ({ app, captureState }) => {
     });
   });
   await app.pressButton('Back up now');
-  await app.getText(/^[1-9]\d?%/).waitFor();
+  await app.getControl('progressbar', 'Backing up').waitFor();
   await captureState('backup-progress');
 });

@@ -1,4 +1,4 @@
-import { deflateSync, Zip, ZipPassThrough, type DeflateOptions } from 'fflate';
+import { deflateSync, Zip, ZipPassThrough } from 'fflate';
 
 import { concatenateBytes } from '../concatenateBytes';
 
@@ -18,13 +18,13 @@ class WholeFileDeflate extends ZipPassThrough {
   override compression = DEFLATE_METHOD;
 
   protected override process(chunk: Uint8Array, isFinal: boolean): void {
-    // A JPEG is compressed already. Higher levels take much longer on a phone and save little.
-    const options: DeflateOptions = { level: this.filename.endsWith('.jpg') ? 0 : 1 };
-    this.ondata(null, deflateSync(chunk, options), isFinal);
+    // Level 0 copies the bytes: compression without a JIT takes several times as long as the rest
+    // of an export. The method is still DEFLATE, which streaming zip readers need to find the end.
+    this.ondata(null, deflateSync(chunk, { level: 0 }), isFinal);
   }
 }
 
-/** Compresses each file as it is added, so the caller can yield between files. */
+/** Encodes each file as it is added, so the caller can yield between files. */
 export function createZipWriter(): ZipWriter {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
