@@ -27,6 +27,11 @@ export const ISSUE_DESCRIPTIONS = {
     names: ['row with too few or too many columns', 'rows with too few or too many columns'],
     explanation: 'The values do not line up with the column names.',
   },
+  nameTooLong: {
+    kind: 'error',
+    names: ['entry with an overlong title or author', 'entries with an overlong title or author'],
+    explanation: 'Other text may have run into it. Shorten it in the file, then import again.',
+  },
   malformedEntry: {
     kind: 'error',
     names: ['damaged entry', 'damaged entries'],

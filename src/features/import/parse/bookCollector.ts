@@ -4,6 +4,13 @@ import { normalizeLabels } from '@/domain/labels';
 import { createBookIndex } from '../bookIndex';
 import type { BookDetails, ParsedBook } from './ParsedFile';
 
+const MAX_NAME_LENGTH = 2000;
+
+/** Such a book is not collected: the duplicate rule takes quadratic time on some long names. */
+export function hasOverlongName({ title, authors }: BookDetails): boolean {
+  return title.length > MAX_NAME_LENGTH || authors.some(({ length }) => length > MAX_NAME_LENGTH);
+}
+
 /** Collects the distinct books of one file, in file order. */
 interface BookCollector {
   books: ParsedBook[];

@@ -1,7 +1,7 @@
 import { processItems, type LongTask } from '@/domain/longTask';
 
 import type { ImportIssue, IssueReason } from '../../importIssues';
-import { createBookCollector } from '../bookCollector';
+import { createBookCollector, hasOverlongName } from '../bookCollector';
 import type { BookDetails, ParsedBook, ParsedFile } from '../ParsedFile';
 import { isLimitMessage, listLimitMessages, removeLimitMessage } from './clippingLimit';
 import { collapseVersions } from './collapseVersions';
@@ -54,6 +54,7 @@ async function groupEntriesByBook(
 
     const skipReason = findSkipReason(entry);
     if (skipReason) return reportIssue(skipReason);
+    if (hasOverlongName(details)) return reportIssue('nameTooLong');
 
     const type = kind === 'note' ? 'note' : 'quote';
     const text = type === 'note' ? entry.text : removeLimitMessage(entry.text, limitMessages);

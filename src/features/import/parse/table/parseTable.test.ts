@@ -106,6 +106,12 @@ it('reads a LibraryThing TSV in which a spreadsheet has quoted a line break', as
   expect(await readNoteTexts(content)).toEqual(['One.\nTwo.']);
 });
 
+it('lists a row whose title exceeds 2,000 characters as an error', async () => {
+  const file = await readContent(buildGoodreadsCsv([{ Title: 'x'.repeat(2001) }]));
+
+  expect(file).toMatchObject({ books: [], issues: [{ reason: 'nameTooLong' }] });
+});
+
 it('numbers rows continuously through a long file', async () => {
   const rows = Array.from({ length: 2500 }, (_, index) => ({ Title: `Volume ${index}` }));
 
