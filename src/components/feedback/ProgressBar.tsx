@@ -33,7 +33,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADII.full,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.outlineVariant,
   },
   fill: { height: '100%', borderRadius: RADII.full, backgroundColor: colors.accent },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CardListItem, getCardEdges, type CardEdges } from '@/components/layout/CardListItem';
 import { ListRow } from '@/components/layout/ListRow';
 import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
@@ -13,7 +14,6 @@ import {
   type IssueReason,
 } from '../importIssues';
 import { describeIssue, describeIssueCount } from '../importMessages';
-import { CardListItem, getCardEdges, type CardEdges } from './CardListItem';
 import type { ParsedFile } from '../parse/ParsedFile';
 
 export type IssueItem =

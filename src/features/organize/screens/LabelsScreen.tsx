@@ -7,11 +7,11 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { SearchField } from '@/components/fields/SearchField';
 import { Icon } from '@/components/Icon';
+import { CardListItem, getCardEdges } from '@/components/layout/CardListItem';
 import { ListRow } from '@/components/layout/ListRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
 import type { LabelUsage } from '@/database/organizeRepository';
-import { CardListItem, getCardEdges } from '@/features/import/components/CardListItem';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ScreenProps } from '@/navigation/routes';
 

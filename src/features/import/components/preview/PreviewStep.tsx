@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { CardListItem, getCardEdges } from '@/components/layout/CardListItem';
 import { PickedFileCard } from '@/components/layout/PickedFileCard';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
@@ -15,7 +16,6 @@ import type { FileSelection } from '../../hooks/useFileSelection';
 import type { ReadyPreview } from '../../hooks/useImportPreview';
 import { SOURCE_DESCRIPTIONS } from '../../importMessages';
 import type { PreviewBook } from '../../importPreview';
-import { CardListItem, getCardEdges } from '../CardListItem';
 import { CountsCard } from '../CountsCard';
 import { createIssueItems, IssueListItem, type IssueItem } from '../IssueListItem';
 import { DateOrderQuestion } from './DateOrderQuestion';
