@@ -1,6 +1,6 @@
 import { nodeEmbeddingModel } from '@test/fakes/nodeEmbeddingModel';
 
-import { evaluateMapping, type MappingEvaluation } from './evaluateMapping';
+import { evaluateMapping, TAG_SET_NAMES, type MappingEvaluation } from './evaluateMapping';
 
 function formatShare(count: number, total: number): string {
   return `${((100 * count) / total).toFixed(1)}% (${count}/${total})`;
@@ -14,14 +14,18 @@ function formatScores(evaluation: MappingEvaluation): Record<string, string> {
 }
 
 async function printEvaluation(): Promise<void> {
-  const evaluation = await evaluateMapping(nodeEmbeddingModel);
-  for (const { tag, acceptedKeys, actualKey } of evaluation.failures) {
-    console.log(`${tag}: expected ${acceptedKeys.join(' or ') || null}, actual ${actualKey}`);
+  // The held-out set's failures are not printed, so that nobody tunes the mapping on them.
+  const { failures } = await evaluateMapping(nodeEmbeddingModel, 'development');
+  for (const { tag, acceptedKeys, actualKey } of failures) {
+    console.log(`${tag}: expected ${acceptedKeys.join(' or ')}, actual ${actualKey}`);
   }
-  console.table({
-    'Aliases and model': formatScores(evaluation),
-    'Aliases only': formatScores(await evaluateMapping(null)),
-  });
+
+  const scores: Record<string, Record<string, string>> = {};
+  for (const name of TAG_SET_NAMES) {
+    scores[name] = formatScores(await evaluateMapping(nodeEmbeddingModel, name));
+    scores[`${name}, without the model`] = formatScores(await evaluateMapping(null, name));
+  }
+  console.table(scores);
 }
 
 void printEvaluation();

@@ -5,13 +5,17 @@ import Papa from 'papaparse';
 import { mapLabel } from '@/features/recommendations/portrait/mapLabel';
 import type { EmbeddingModel } from '@/services/EmbeddingModel';
 
-const EVALUATION_TAGS_PATH = path.join(__dirname, '../../data/portrait-evaluation-tags.csv');
+export const TAG_SET_NAMES = ['development', 'held-out'] as const;
+
+export type TagSetName = (typeof TAG_SET_NAMES)[number];
+
+/** Stands for "no descriptor" in the tag sets. A tag that does not accept it is meaningful. */
+const NO_DESCRIPTOR = 'none';
 
 interface TagResult {
   tag: string;
-  /** Empty for a tag that must map to nothing. */
   acceptedKeys: string[];
-  actualKey: string | null;
+  actualKey: string;
 }
 
 export interface MappingEvaluation {
@@ -22,27 +26,37 @@ export interface MappingEvaluation {
   failures: TagResult[];
 }
 
-function isCorrect({ acceptedKeys, actualKey }: TagResult): boolean {
-  return actualKey === null ? acceptedKeys.length === 0 : acceptedKeys.includes(actualKey);
+function readTagSet(name: TagSetName): { tag: string; acceptedKeys: string }[] {
+  const csvText = readFileSync(
+    path.join(__dirname, `../../data/portrait-${name}-tags.csv`),
+    'utf8',
+  );
+  return Papa.parse<{ tag: string; acceptedKeys: string }>(csvText, {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
 }
 
-/** Maps the model-labelled evaluation tags. With a null `model`, only exact aliases map. */
-export async function evaluateMapping(model: EmbeddingModel | null): Promise<MappingEvaluation> {
-  const { data: rows } = Papa.parse<{ tag: string; acceptedKeys: string }>(
-    readFileSync(EVALUATION_TAGS_PATH, 'utf8'),
-    { header: true, skipEmptyLines: true },
-  );
+function isCorrect({ acceptedKeys, actualKey }: TagResult): boolean {
+  return acceptedKeys.includes(actualKey);
+}
+
+/** Maps and scores one set of model-labelled tags. With a null `model`, only aliases map. */
+export async function evaluateMapping(
+  model: EmbeddingModel | null,
+  tagSetName: TagSetName,
+): Promise<MappingEvaluation> {
   const results: TagResult[] = [];
-  for (const { tag, acceptedKeys } of rows) {
+  for (const { tag, acceptedKeys } of readTagSet(tagSetName)) {
     results.push({
       tag,
-      acceptedKeys: acceptedKeys.split(' ').filter(Boolean),
-      actualKey: await mapLabel(model, tag),
+      acceptedKeys: acceptedKeys.split(' '),
+      actualKey: (await mapLabel(model, tag)) ?? NO_DESCRIPTOR,
     });
   }
 
-  const kept = results.filter(({ actualKey }) => actualKey !== null);
-  const meaningful = results.filter(({ acceptedKeys }) => acceptedKeys.length > 0);
+  const kept = results.filter(({ actualKey }) => actualKey !== NO_DESCRIPTOR);
+  const meaningful = results.filter(({ acceptedKeys }) => !acceptedKeys.includes(NO_DESCRIPTOR));
   return {
     keptCount: kept.length,
     correctCount: kept.filter(isCorrect).length,

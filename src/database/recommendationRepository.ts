@@ -9,17 +9,24 @@ import { countRows, JSON_LIST } from './sql';
 export interface LabelUsage {
   name: string;
   bookRowIds: number[];
+  /** True when all of the books have the same first author. */
+  hasSingleAuthor: boolean;
 }
 
 /** Lists the labels on most books first. A tag and a theme of one name are one label. */
 export async function listLabelUsage(reader: SqlReader, limit: number): Promise<LabelUsage[]> {
-  const rows = await reader.query<{ name: string; bookRowIds: string }>(
-    `SELECT MIN(name) AS name, json_group_array(DISTINCT recordRowId) AS bookRowIds
-     FROM labels WHERE recordType = 'book'
-     GROUP BY key ORDER BY COUNT(DISTINCT recordRowId) DESC, key LIMIT ?`,
+  const rows = await reader.query<{ name: string; bookRowIds: string; hasSingleAuthor: number }>(
+    `SELECT MIN(name) AS name, json_group_array(DISTINCT recordRowId) AS bookRowIds,
+       MIN(authorSortKey) = MAX(authorSortKey) AND MIN(authors) != '[]' AS hasSingleAuthor
+     FROM labels JOIN books ON books.rowId = recordRowId WHERE recordType = 'book'
+     GROUP BY key ORDER BY json_array_length(bookRowIds) DESC, key LIMIT ?`,
     [limit],
   );
-  return rows.map(({ name, bookRowIds }) => ({ name, bookRowIds: JSON.parse(bookRowIds) }));
+  return rows.map((row) => ({
+    name: row.name,
+    bookRowIds: JSON.parse(row.bookRowIds),
+    hasSingleAuthor: row.hasSingleAuthor === 1,
+  }));
 }
 
 export function countLabelledBooks(reader: SqlReader): Promise<number> {

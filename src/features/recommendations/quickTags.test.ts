@@ -1,4 +1,4 @@
-import { findExactDescriptor } from './portrait/findExactDescriptor';
+import { findExactDescriptor } from './portrait/aliasLookup';
 import { QUICK_TAGS } from './quickTags';
 
 it('offers only tags that map without the model', () => {

@@ -53,6 +53,31 @@ describe('buildPortrait', () => {
     expect(new Set(portrait.descriptors.map(({ key }) => key))).toEqual(new Set(tags.slice(3)));
   });
 
+  it('does not read an author shelf as ordinary words', async () => {
+    const book = { authors: ['Jack London'], tags: ['jack-london'] };
+
+    expect((await buildPortraitOf([book, book])).descriptors).toEqual([]);
+  });
+
+  it('maps an exact alias that is only on the books of one author', async () => {
+    const book = { authors: ['Jack London'], tags: ['dogs'] };
+
+    const portrait = await buildPortraitOf([book, book]);
+
+    expect(portrait.descriptors).toEqual([{ key: 'animals', weight: 1 }]);
+  });
+
+  it.each([
+    ['different authors', ['Jack London'], ['Sara Wheeler']],
+    ['no author', [], []],
+  ])('applies the model to a label on books with %s', async (_description, ...authorLists) => {
+    const portrait = await buildPortraitOf(
+      authorLists.map((authors) => ({ authors, tags: ['bereavement'] })),
+    );
+
+    expect(portrait.descriptors).toEqual([{ key: 'grief', weight: 1 }]);
+  });
+
   it('merges a tag and a theme of one name in topLabels', async () => {
     const portrait = await buildPortraitOf([
       { tags: ['power'], themes: ['power'] },
@@ -81,7 +106,7 @@ describe('buildPortrait', () => {
 
   it('maps exact aliases when the model fails', async () => {
     const portrait = await buildPortraitOf(
-      [{ tags: ['sci-fi', 'polar expeditions'] }],
+      [{ tags: ['sci-fi', 'bereavement'] }],
       failingModel,
       jest.fn(),
     );
@@ -92,7 +117,7 @@ describe('buildPortrait', () => {
   it('reports a model failure', async () => {
     const reportError = jest.fn();
 
-    await buildPortraitOf([{ tags: ['polar expeditions'] }], failingModel, reportError);
+    await buildPortraitOf([{ tags: ['bereavement'] }], failingModel, reportError);
 
     expect(reportError).toHaveBeenCalledWith(MODEL_ERROR);
   });
@@ -100,7 +125,7 @@ describe('buildPortrait', () => {
   it('does not run an unsupported model', async () => {
     const run = jest.fn();
 
-    await buildPortraitOf([{ tags: ['polar expeditions'] }], { isSupported: false, run });
+    await buildPortraitOf([{ tags: ['bereavement'] }], { isSupported: false, run });
 
     expect(run).not.toHaveBeenCalled();
   });

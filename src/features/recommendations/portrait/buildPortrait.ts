@@ -12,6 +12,7 @@ import type { CrashReporter } from '@/services/CrashReporter';
 import type { EmbeddingModel } from '@/services/EmbeddingModel';
 import type { SqlReader } from '@/services/SqlDatabase';
 
+import { findExactDescriptor } from './aliasLookup';
 import { isHousekeepingLabel } from './labelWords';
 import { mapLabel } from './mapLabel';
 
@@ -44,13 +45,21 @@ interface MappedLabel extends LabelUsage {
   key: DescriptorKey | null;
 }
 
+/** A label on several books, all by one author, usually names that author or a series. */
+function isAuthorOrSeriesLabel({ bookRowIds, hasSingleAuthor }: LabelUsage): boolean {
+  return hasSingleAuthor && bookRowIds.length > 1;
+}
+
 async function mapLabels(
   model: EmbeddingModel | null,
   labels: readonly LabelUsage[],
 ): Promise<MappedLabel[]> {
   const mappedLabels: MappedLabel[] = [];
   for (const label of labels) {
-    mappedLabels.push({ ...label, key: await mapLabel(model, label.name) });
+    const key = isAuthorOrSeriesLabel(label)
+      ? findExactDescriptor(label.name)
+      : await mapLabel(model, label.name);
+    mappedLabels.push({ ...label, key });
   }
   return mappedLabels;
 }
@@ -59,7 +68,10 @@ async function mapLabels(
 function weighDescriptors(labels: readonly MappedLabel[]): WeightedDescriptor[] {
   const booksByKey = new Map<DescriptorKey, Set<number>>();
   for (const { key, bookRowIds } of labels) {
-    if (key !== null) booksByKey.set(key, new Set([...(booksByKey.get(key) ?? []), ...bookRowIds]));
+    if (key === null) continue;
+    const books = booksByKey.get(key) ?? new Set();
+    for (const rowId of bookRowIds) books.add(rowId);
+    booksByKey.set(key, books);
   }
   const counts = [...booksByKey].map(([key, books]) => ({ key, bookCount: books.size }));
   const maxBookCount = Math.max(...counts.map(({ bookCount }) => bookCount));
@@ -72,7 +84,7 @@ function weighDescriptors(labels: readonly MappedLabel[]): WeightedDescriptor[] 
     }));
 }
 
-/** Builds the reading portrait on the device. When the model cannot run, exact aliases still map. */
+/** Builds the reading portrait on the device. When the model cannot run, aliases still map. */
 export async function buildPortrait(
   reader: SqlReader,
   { embeddingModel, crashReporter }: PortraitServices,

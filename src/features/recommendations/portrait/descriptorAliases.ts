@@ -8,6 +8,7 @@ import { GENRE_ALIASES } from './aliases/genreAliases';
 import { MOOD_AND_SETTING_ALIASES } from './aliases/moodAndSettingAliases';
 import { SUBJECT_ALIASES } from './aliases/subjectAliases';
 import { THEME_ALIASES } from './aliases/themeAliases';
+import { createWordSet } from './labelWords';
 
 export interface DescriptorAlias {
   key: DescriptorKey;
@@ -30,3 +31,8 @@ export const DESCRIPTOR_ALIASES: readonly DescriptorAlias[] = DESCRIPTOR_KEYS.fl
   ]);
   return [...texts].map((text) => ({ key, text }));
 });
+
+/** These count only as a whole label, since they have other senses: "chance" in "second chance". */
+export const AMBIGUOUS_ALIASES = createWordSet(`action advice aliens bio chance class
+  cycling desire drama escape fashion focus gambling heroes letters longing loss modernism numbers
+  plays racing running startups time trade walking words work`);

@@ -1,14 +1,15 @@
 import { splitIntoChunks } from '@/domain/collections';
+import { getBundledVocabulary } from '@/domain/embedding/bundledVocabulary';
 import { computeDotProduct } from '@/domain/embedding/vectors';
 import type { DescriptorKey } from '@/domain/recommendations/descriptors';
 import { yieldToEventLoop } from '@/domain/scheduling';
 import type { EmbeddingModel } from '@/services/EmbeddingModel';
 import { embedText } from '@/services/embedText';
 
-import { DESCRIPTOR_ALIASES } from './descriptorAliases';
+import { AMBIGUOUS_ALIASES, DESCRIPTOR_ALIASES } from './descriptorAliases';
 import { removeGenericWords, splitLabelWords } from './labelWords';
 
-export const MIN_DESCRIPTOR_SIMILARITY = 0.4;
+const MIN_DESCRIPTOR_SIMILARITY = 0.4;
 
 const ALIAS_BATCH_SIZE = 100;
 
@@ -28,7 +29,7 @@ async function createCache(model: EmbeddingModel): Promise<ModelCache> {
   const cache: ModelCache = { aliasVectors: [], keysByLabel: new Map() };
   // The model sums word vectors, so a phrase such as "black comedy" would match on either word.
   const oneWordAliases = DESCRIPTOR_ALIASES.filter(
-    ({ text }) => splitLabelWords(text).length === 1,
+    ({ text }) => splitLabelWords(text).length === 1 && !AMBIGUOUS_ALIASES.has(text),
   );
   for (const aliases of splitIntoChunks(oneWordAliases, ALIAS_BATCH_SIZE)) {
     for (const { key, text } of aliases) {
@@ -59,18 +60,22 @@ function findNearestKey(
 
 /**
  * Finds the descriptor of the one-word alias most similar to `label`, or null when none reaches
- * MIN_DESCRIPTOR_SIMILARITY. Rejects when the model cannot run.
+ * MIN_DESCRIPTOR_SIMILARITY or `label` has an unknown word. Rejects when the model cannot run.
  */
 export async function findNearestDescriptor(
   model: EmbeddingModel,
   label: string,
 ): Promise<DescriptorKey | null> {
+  // The model skips an unknown word, so "riftwar cycle" would be read as "cycle".
+  const words = removeGenericWords(splitLabelWords(label));
+  if (!words.every((word) => getBundledVocabulary().has(word))) return null;
+
   const { aliasVectors, keysByLabel } = cachesByModel.get(model) ?? (await createCache(model));
   const cachedKey = keysByLabel.get(label);
   if (cachedKey !== undefined) return cachedKey;
 
   await yieldToEventLoop();
-  const labelVector = await embedText(model, removeGenericWords(splitLabelWords(label)).join(' '));
+  const labelVector = await embedText(model, words.join(' '));
   const key = labelVector && findNearestKey(labelVector, aliasVectors);
   keysByLabel.set(label, key);
   return key;

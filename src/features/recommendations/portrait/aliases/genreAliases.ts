@@ -1,7 +1,6 @@
 export const GENRE_ALIASES = {
   fiction: 'novel, novels',
-  'literary-fiction':
-    'literary, literature, lit fic, prize winners, booker, pulitzer, nobel prize, awards, award winners, booker prize, man booker, pulitzer prize, literary prize',
+  'literary-fiction': 'literary, literature, lit fic, booker, man booker, pulitzer, nobel prize',
   classics: 'classic, classic literature, modern classics, canon, western canon, great books',
   'contemporary-fiction':
     'contemporary, realistic fiction, modern fiction, womens fiction, slice of life',

@@ -1,14 +1,23 @@
 import type { DescriptorKey } from '@/domain/recommendations/descriptors';
 
-import { DESCRIPTOR_ALIASES } from './descriptorAliases';
-import { removeGenericWords, removeHousekeepingWords, splitLabelWords } from './labelWords';
+import { AMBIGUOUS_ALIASES, DESCRIPTOR_ALIASES } from './descriptorAliases';
+import {
+  removeGenericWords,
+  removeHousekeepingPhrases,
+  removeHousekeepingWords,
+  splitLabelWords,
+} from './labelWords';
+
+/** Their singulars, such as "library" and "new", name no topic. */
+const PLURAL_ONLY_ALIASES = new Set(['libraries', 'news']);
 
 // Built on first use, to keep it out of the app's start-up.
 let keysByAlias: Map<string, DescriptorKey> | undefined;
 
 /** Removes differences of word spacing and of a regular plural. */
 function createAliasKey(words: readonly string[]): string {
-  return words.join('').replace(/ies?$/, 'y').replace(/s$/, '');
+  const text = words.join('');
+  return PLURAL_ONLY_ALIASES.has(text) ? text : text.replace(/ies?$/, 'y').replace(/s$/, '');
 }
 
 function findAlias(words: readonly string[]): DescriptorKey | null {
@@ -29,25 +38,20 @@ function findPhraseAlias(words: readonly string[]): DescriptorKey | null {
   return null;
 }
 
-/** A compound of two aliases, such as "historical romance", is a kind of the second. */
-function findCompoundAlias(words: readonly string[]): DescriptorKey | null {
-  for (let index = 1; index < words.length; index += 1) {
-    const key = findAlias(words.slice(0, index)) && findAlias(words.slice(index));
-    if (key) return key;
-  }
-  return null;
-}
-
-/** Finds the descriptor with an alias equal to `label`: "Sci-Fi", "scifi", "sci-fi books to read". */
+/** Finds the descriptor that `label` names: "Sci-Fi", "scifi", "classic sci-fi to read". */
 export function findExactDescriptor(label: string): DescriptorKey | null {
   const words = splitLabelWords(label);
   const contentWords = removeHousekeepingWords(words);
-  const topicWords = removeGenericWords(contentWords);
   return (
     findAlias(words) ??
     findAlias(contentWords) ??
-    findPhraseAlias(contentWords) ??
-    findAlias(topicWords) ??
-    findCompoundAlias(topicWords)
+    findPhraseAlias(removeHousekeepingPhrases(words)) ??
+    findAlias(removeGenericWords(contentWords))
   );
+}
+
+/** A compound is a kind of its last word: "product design" is design. */
+export function findLastWordDescriptor(label: string): DescriptorKey | null {
+  const lastWord = removeGenericWords(removeHousekeepingWords(splitLabelWords(label))).at(-1);
+  return lastWord === undefined || AMBIGUOUS_ALIASES.has(lastWord) ? null : findAlias([lastWord]);
 }
