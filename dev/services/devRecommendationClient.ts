@@ -18,10 +18,16 @@ export const recommendationModeStore = createStore<{ mode: keyof typeof RECOMMEN
 );
 
 /** The app's own HTTP adapter, pointed at the server that the dev panel selects. */
-export const devRecommendationClient: RecommendationClient = {
+const selectedServerClient: RecommendationClient = {
   fetchRecommendations(request) {
     const { mode } = recommendationModeStore.getState();
     const baseUrl = `${process.env.EXPO_PUBLIC_DEV_RECOMMENDATIONS_URL}/${mode}`;
     return createHttpRecommendationClient(baseUrl).fetchRecommendations(request);
   },
 };
+
+/** `?recommendations=none` in the preview's URL simulates a build with no server address. */
+export const devRecommendationClient: RecommendationClient | null =
+  new URLSearchParams(location.search).get('recommendations') === 'none'
+    ? null
+    : selectedServerClient;

@@ -1,4 +1,25 @@
 import { scene } from './scene';
+import type { AppDriver } from '../e2e/AppDriver';
+
+async function addFirstSuggestion(app: AppDriver): Promise<void> {
+  const addedCount = await app.getControl('button', /^Open /).count();
+  await app
+    .getControl('button', /^Add to want-to-read/)
+    .first()
+    .click();
+  await app
+    .getControl('button', /^Open /)
+    .nth(addedCount)
+    .waitFor();
+}
+
+async function saveTaggedBook(app: AppDriver, title: string, tag: string): Promise<void> {
+  await app.fillField('Title (required)', title);
+  await app.fillField(/^Tags/, tag);
+  await app.pressButton('Add to tags');
+  await app.pressButton('Save');
+  await app.pressButton('Back');
+}
 
 scene('recommendations', async ({ app, captureState }) => {
   await app.openPreview({ library: 'sample' });
@@ -15,11 +36,7 @@ scene('recommendations', async ({ app, captureState }) => {
   await app.setOffline(false);
 
   await app.pressButton('Get recommendations');
-  await app
-    .getControl('button', /^Add to want-to-read/)
-    .first()
-    .click();
-  await app.getControl('button', /^Open /).waitFor();
+  await addFirstSuggestion(app);
   await captureState('recommendations-suggestions');
 
   await app.selectDevOption('Server', 'timeout');
@@ -27,6 +44,50 @@ scene('recommendations', async ({ app, captureState }) => {
   await captureState('recommendations-loading');
   await app.getText('That took too long').waitFor();
   await captureState('recommendations-timeout');
+});
+
+scene('recommendations without a result', async ({ app, captureState }) => {
+  await app.openPreview({ library: 'sample' });
+  await app.pressTab('Recommendations');
+  await app.selectDevOption('Server', 'fail');
+  await app.pressButton('Get recommendations');
+  await app.getText('The service is having trouble').waitFor();
+  await captureState('recommendations-server-error');
+
+  await app.selectDevOption('Server', 'refuse');
+  await app.pressButton('Try again');
+  await app.getText('The request was declined').waitFor();
+  await captureState('recommendations-refused');
+
+  await app.selectDevOption('Server', 'fixed');
+  await app.pressButton('Try again');
+  do {
+    await addFirstSuggestion(app);
+  } while ((await app.getControl('button', /^Add to want-to-read/).count()) > 0);
+  await app.pressButton('Get recommendations');
+  await app.getText('No new suggestions').waitFor();
+  await captureState('recommendations-nothing-new');
+});
+
+scene('recommendations without a server address', async ({ app, captureState }) => {
+  await app.openPreview({ library: 'sample', recommendations: 'none' });
+  await app.pressTab('Recommendations');
+  await app.getText('Recommendations are not available').waitFor();
+  await captureState('recommendations-no-server');
+});
+
+scene('recommendations with no mapped tag', async ({ app, captureState }) => {
+  await app.openPreview();
+  await app.pressButton('Add manually');
+  await saveTaggedBook(app, 'The Glass Meridian', 'kindle');
+  for (const title of ['A Winter Ledger', 'Salt and Lantern']) {
+    await app.pressButton('Add to your library');
+    await app.pressButton(/manual/i);
+    await saveTaggedBook(app, title, 'to-read');
+  }
+  await app.pressTab('Recommendations');
+  await app.getText('Say what your books are about').waitFor();
+  await captureState('recommendations-no-mapped-tag');
 });
 
 scene('recommendations before tagging', async ({ app, captureState }) => {

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services/useServices';
 
+import { RequestFailure } from './RequestFailure';
 import type { RequestStatus } from '../hooks/useRecommendations';
 
 interface RequestButtonProps {
@@ -18,7 +19,7 @@ interface RequestButtonProps {
   onPress: () => void;
 }
 
-/** The button that sends the request, or the reason that no request can be sent. */
+/** The button that sends the request, below the last failure; or why no request can be sent. */
 export function RequestButton({ status, ...buttonProps }: RequestButtonProps): ReactElement {
   const { recommendationClient } = useServices();
   const isOnline = useIsOnline();
@@ -45,8 +46,13 @@ export function RequestButton({ status, ...buttonProps }: RequestButtonProps): R
       </ListCard>
     );
   }
-  const hasFailed = status !== 'idle' && status !== 'loading' && status !== 'success';
-  if (hasFailed) return <Button label="Try again" icon={RefreshIcon} {...buttonProps} />;
+  if (status !== 'idle' && status !== 'loading' && status !== 'success') {
+    return (
+      <RequestFailure failure={status}>
+        <Button label="Try again" icon={RefreshIcon} {...buttonProps} />
+      </RequestFailure>
+    );
+  }
   return (
     <Button
       label="Get recommendations"

@@ -66,36 +66,38 @@ export function TaggingPrompt({
   const books = booksQuery.data;
   if (!books) return <QueryFallback query={booksQuery} />;
 
+  const explanation =
+    labelledBookCount < MIN_LABELLED_BOOK_COUNT ? (
+      <EmptyState illustration="shelf" isCompact={books.length > 0} {...TOO_FEW_BOOKS_TEXT}>
+        <TaggingProgress bookCount={labelledBookCount} />
+        {books.length < MIN_LABELLED_BOOK_COUNT && (
+          <Button
+            label="Add books in Library"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
+          />
+        )}
+      </EmptyState>
+    ) : (
+      <EmptyState illustration="page" isCompact {...NO_DESCRIPTOR_TEXT} />
+    );
+  if (books.length === 0) return explanation;
+
   return (
-    <>
-      {labelledBookCount < MIN_LABELLED_BOOK_COUNT ? (
-        <EmptyState illustration="shelf" isCompact={books.length > 0} {...TOO_FEW_BOOKS_TEXT}>
-          <TaggingProgress bookCount={labelledBookCount} />
-          {books.length < MIN_LABELLED_BOOK_COUNT && (
-            <Button
-              label="Add books in Library"
-              onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
+    <Stack gap="lg">
+      {explanation}
+      <Section title="Choose a book to tag">
+        <ListCard>
+          {books.map((book) => (
+            <BookRow
+              key={book.id}
+              book={book}
+              trailing={<Icon source={Tag01Icon} color="accent" />}
+              onPress={() => onSelectBook(book)}
             />
-          )}
-        </EmptyState>
-      ) : (
-        <EmptyState illustration="page" isCompact {...NO_DESCRIPTOR_TEXT} />
-      )}
-      {books.length > 0 && (
-        <Section title="Choose a book to tag">
-          <ListCard>
-            {books.map((book) => (
-              <BookRow
-                key={book.id}
-                book={book}
-                trailing={<Icon source={Tag01Icon} color="accent" />}
-                onPress={() => onSelectBook(book)}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      )}
-    </>
+          ))}
+        </ListCard>
+      </Section>
+    </Stack>
   );
 }
 

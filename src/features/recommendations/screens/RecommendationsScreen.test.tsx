@@ -165,6 +165,16 @@ describe('request states', () => {
     expect(await screen.findByText('Recommendations need a connection')).toBeOnTheScreen();
   });
 
+  it('replaces a failure with the connection message on going offline', async () => {
+    const { networkMonitor } = await openTab(TAGGED_BOOKS, { kind: 'timeout' });
+    await pressButton('Get recommendations');
+    await screen.findByText('That took too long');
+
+    await act(async () => networkMonitor.setOnline(false));
+
+    expect(screen.queryByText('That took too long')).not.toBeOnTheScreen();
+  });
+
   it('does not resend a failed request on reconnect', async () => {
     const { fetchRecommendations, networkMonitor } = await openTab(TAGGED_BOOKS, {
       kind: 'unreachable',
