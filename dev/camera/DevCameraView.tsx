@@ -1,12 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useState,
-  type CSSProperties,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
 
 import type { CameraViewProps } from '@/services/Camera';
 
@@ -70,9 +63,8 @@ export function DevCameraView({
       aria-label="Camera sees"
       value={subject}
       onChange={(event) => setSubject(event.target.value as Subject)}
-      style={STYLES.menu}
     >
-      <option value="none">Point camera at…</option>
+      <option value="none">Point at…</option>
       {Object.entries(CAMERA_SAMPLES).map(([value, { label }]) => (
         <option key={value} value={value} label={label} />
       ))}
@@ -82,34 +74,28 @@ export function DevCameraView({
 
   return (
     <>
-      <div style={{ ...STYLES.view, filter: isTorchOn ? 'brightness(1.2)' : undefined }}>
-        {frame && <img alt="" src={frame.uri} style={STYLES.image} />}
-      </div>
+      <style>{STYLE_SHEET}</style>
+      <div className="dev-camera-scene" style={{ opacity: isTorchOn ? 1 : 0.8 }} />
+      {frame && <img className="dev-camera-image" alt="" src={frame.uri} />}
       {menu}
     </>
   );
 }
 
-const STYLES = {
-  view: { position: 'absolute', inset: 0, background: 'linear-gradient(160deg, #8d7860, #3f362c)' },
-  image: {
-    position: 'absolute',
-    top: '45%',
-    left: '50%',
-    translate: '-50% -50%',
-    maxWidth: '77%',
-    maxHeight: '55%',
-    borderRadius: 10,
-  },
-  menu: {
-    position: 'absolute',
-    top: 'calc(max(env(safe-area-inset-top), 12px) + 56px)',
-    left: '50%',
-    zIndex: 2,
-    translate: '-50%',
-    padding: '6px 10px',
-    borderRadius: 6,
-    colorScheme: 'dark',
-    font: '13px system-ui, sans-serif',
-  },
-} satisfies Record<string, CSSProperties>;
+// Where the browser has anchor positioning, the image follows the app's viewfinder frame.
+const STYLE_SHEET = `
+[data-testid='camera-frame'] { anchor-name: --camera-frame; }
+.dev-camera-scene {
+  position: absolute; inset: 0; background: linear-gradient(160deg, #a08a6e, #4a4034);
+}
+.dev-camera-image {
+  position: absolute; box-sizing: border-box; padding: 9px; border-radius: 20px;
+  object-fit: contain; top: 15%; left: 10%; width: 80%; height: 55%;
+  position-anchor: --camera-frame; top: anchor(top); left: anchor(left);
+  width: anchor-size(width); height: anchor-size(height);
+}
+.dev-camera {
+  position: absolute; top: calc(max(env(safe-area-inset-top), 12px) + 14px); right: 16px;
+  z-index: 2; max-width: 28%; padding: 6px; border-radius: 6px; color-scheme: dark;
+  font: 12px system-ui, sans-serif;
+}`;

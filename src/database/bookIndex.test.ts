@@ -4,7 +4,14 @@ import { createInMemoryBookIndex } from '@test/fakes/seedBookIndex';
 
 import { searchEditions } from './bookIndex';
 
-const TITLES = ['Italian Hours', 'It', 'Les Misérables', 'The Waves', 'The Waves: A Novel'];
+const TITLES = [
+  'Life Itself',
+  'Italian Hours',
+  'It',
+  'Les Misérables',
+  'The Waves',
+  'The Waves: A Novel',
+];
 
 const bookIndex = createInMemoryBookIndex(
   TITLES.map((title, index) => ({
@@ -26,8 +33,8 @@ describe('searchEditions', () => {
     expect(await searchTitles('les miser')).toEqual(['Les Misérables']);
   });
 
-  it('lists an exact title first', async () => {
-    expect(await searchTitles('it')).toEqual(['It', 'Italian Hours']);
+  it('ranks an exact title above a prefix, and a prefix above a later word', async () => {
+    expect(await searchTitles('it')).toEqual(['It', 'Italian Hours', 'Life Itself']);
   });
 
   it('lists one edition of each work', async () => {

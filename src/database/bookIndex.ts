@@ -44,7 +44,7 @@ export async function findEdition(bookIndex: SqlReader, isbn13: string): Promise
   return edition ?? null;
 }
 
-/** Lists works whose title contains `text`, whose last word may be unfinished. Exact ones lead. */
+/** Lists the works whose title equals `text`, then starts with it, then contains it. */
 export async function searchEditions(
   bookIndex: SqlReader,
   text: string,
@@ -52,13 +52,15 @@ export async function searchEditions(
 ): Promise<Edition[]> {
   const tokens = tokenizeSearchText(text).slice(0, MAX_QUERY_TOKEN_COUNT);
   if (tokens.length === 0) return [];
+  const normalizedText = tokens.join(' ');
   return selectEditions(
     bookIndex,
     `FROM (
-       SELECT isbn13, rowid AS position, normalizedTitle = ? AS isExact FROM titles
-       WHERE titles MATCH ? ORDER BY isExact DESC, position LIMIT ?
-     ) JOIN editions USING (isbn13) ORDER BY isExact DESC, position`,
-    [tokens.join(' '), createMatchExpression([{ tokens, isPrefix: true }]), limit],
+       SELECT isbn13, rowid AS position,
+         (normalizedTitle = ?) + (instr(normalizedTitle, ?) = 1) AS score
+       FROM titles WHERE titles MATCH ? ORDER BY score DESC, position LIMIT ?
+     ) JOIN editions USING (isbn13) ORDER BY score DESC, position`,
+    [normalizedText, normalizedText, createMatchExpression([{ tokens, isPrefix: true }]), limit],
   );
 }
 

@@ -7,12 +7,27 @@ import type { CameraHandle, CameraViewProps } from '@/services/Camera';
 import { createExpoCamera } from './expoCamera';
 
 const mockDeleteFile = jest.fn();
+const mockCrop = jest.fn().mockReturnThis();
 
 jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn() },
   CameraView: class extends jest.requireActual('react').Component {
     takePictureAsync = async () => ({ uri: 'file:///cache/photo.jpg' });
     render = () => null;
+  },
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: () => ({
+      crop: mockCrop,
+      renderAsync: async () => ({
+        width: 3000,
+        height: 4000,
+        release: () => {},
+        saveAsync: async () => ({ uri: 'file:///cache/cropped.jpg' }),
+      }),
+    }),
   },
 }));
 jest.mock('expo-file-system', () => ({
@@ -64,6 +79,20 @@ describe('createExpoCamera', () => {
     renderView({ ref });
 
     expect(await ref.current?.takePhoto()).toBe('file:///cache/photo.jpg');
+  });
+
+  it('crops the picture to the pixels that a region of the preview shows', async () => {
+    const ref = createRef<CameraHandle>();
+    renderView({ ref }).onLayout({ nativeEvent: { layout: { width: 400, height: 800 } } });
+
+    await ref.current?.takePhoto({ x: 20, y: 100, width: 360, height: 540 });
+
+    expect(mockCrop).toHaveBeenCalledWith({
+      originX: 600,
+      originY: 500,
+      width: 1800,
+      height: 2700,
+    });
   });
 
   it('deletes the photos that an earlier launch left behind', () => {

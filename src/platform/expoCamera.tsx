@@ -5,15 +5,39 @@ import {
   type PermissionResponse,
 } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import type { Camera, CameraPermission, CameraViewProps } from '@/services/Camera';
+import type { Camera, CameraPermission, CameraViewProps, ViewRegion } from '@/services/Camera';
 
 const PHOTO_QUALITY = 0.85;
 // An ISBN of either length is printed as EAN-13. Older paperbacks carry a UPC-A, which iOS reports
 // as ean13 and Android as upc_a; it is read so that the app can say that it is not an ISBN.
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'upc_a'] };
+
+async function deletePhoto(uri: string): Promise<void> {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
+/** The preview scales the photo to cover `view`, and centres it. */
+async function cropPhoto(uri: string, region: ViewRegion, view: ViewRegion): Promise<string> {
+  const photo = await ImageManipulator.manipulate(uri).renderAsync();
+  const scale = Math.min(photo.width / view.width, photo.height / view.height);
+  const croppedPhoto = await ImageManipulator.manipulate(photo)
+    .crop({
+      originX: Math.round(photo.width / 2 + (region.x - view.width / 2) * scale),
+      originY: Math.round(photo.height / 2 + (region.y - view.height / 2) * scale),
+      width: Math.floor(region.width * scale),
+      height: Math.floor(region.height * scale),
+    })
+    .renderAsync();
+  const result = await croppedPhoto.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+  photo.release();
+  croppedPhoto.release();
+  return result.uri;
+}
 
 function ExpoCameraView({
   ref,
@@ -23,11 +47,14 @@ function ExpoCameraView({
   onError,
 }: CameraViewProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
+  const layoutRef = useRef<ViewRegion>(null);
 
   useImperativeHandle(ref, () => ({
-    async takePhoto() {
+    async takePhoto(region) {
       if (!viewRef.current) throw new Error('takePhoto requires a mounted camera view');
-      return (await viewRef.current.takePictureAsync({ quality: PHOTO_QUALITY })).uri;
+      const { uri } = await viewRef.current.takePictureAsync({ quality: PHOTO_QUALITY });
+      if (!region || !layoutRef.current) return uri;
+      return cropPhoto(uri, region, layoutRef.current).finally(() => deletePhoto(uri));
     },
   }));
 
@@ -40,6 +67,7 @@ function ExpoCameraView({
       onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
       onCameraReady={onReady}
       onMountError={({ message }) => onError(new Error(message))}
+      onLayout={(event) => (layoutRef.current = event.nativeEvent.layout)}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -65,9 +93,6 @@ export function createExpoCamera(): Camera {
     requestPermission: async () =>
       convertPermission(await ExpoCamera.requestCameraPermissionsAsync()),
     openSettings: () => Linking.openSettings(),
-    async deletePhoto(uri) {
-      const file = new File(uri);
-      if (file.exists) file.delete();
-    },
+    deletePhoto,
   };
 }

@@ -3,9 +3,20 @@ import type { ComponentType, Ref } from 'react';
 /** After "denied" the system can ask again; after "blocked" only its Settings app can grant it. */
 export type CameraPermission = 'granted' | 'undetermined' | 'denied' | 'blocked';
 
+/** A rectangle in the layout units of the camera view. */
+export interface ViewRegion {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 export interface CameraHandle {
-  /** Resolves to the URI of an upright temporary photo. Valid only after onReady. */
-  takePhoto(): Promise<string>;
+  /**
+   * Resolves to the URI of an upright temporary photo, cropped to what `region` shows when it is
+   * given. Valid only after onReady.
+   */
+  takePhoto(region?: ViewRegion): Promise<string>;
 }
 
 export interface CameraViewProps {

@@ -71,6 +71,18 @@ scene('pending lookup', async ({ app, captureState }) => {
   await captureState('book-detail-untitled');
 });
 
+scene('slow lookup', async ({ app, captureState }) => {
+  await app.openPreview();
+  await app.selectDevOption('Tier 2', 'timeout');
+  await app.selectDevOption('Tier 3', 'timeout');
+  await openScanner(app);
+  await selectCameraSample(app, 'tier2');
+  await app.getText('Looking up this book…').waitFor();
+  await captureState('scanner-looking-up');
+  await app.getText('The lookup did not finish.').waitFor();
+  await captureState('book-form-lookup-failed');
+});
+
 scene('camera permission', async ({ app, captureState }) => {
   await app.openPreview();
   for (const permission of ['undetermined', 'denied', 'blocked']) {
@@ -79,4 +91,26 @@ scene('camera permission', async ({ app, captureState }) => {
     await captureState(`camera-${permission}`);
     await app.pressButton('Close');
   }
+});
+
+scene('missing covers', async ({ app, captureState }) => {
+  await app.openPreview();
+  await app.setOffline(true);
+  await app.pressButton('Add manually');
+  await app.fillField('ISBN', '0-451-52917-0');
+  await app.getText(/Found by its ISBN/).waitFor();
+  await app.pressButton('Save');
+  await app.pressButton('Back');
+  await app.pressTab('Settings');
+  await app.getText('Covers need a connection').scrollIntoViewIfNeeded();
+  await captureState('covers-offline');
+  await app.pressButton('Stop fetching covers');
+  await captureState('covers-question');
+  await app.setOffline(false);
+  await app.selectDevOption('Tier 2', 'timeout');
+  await app.selectDevOption('Tier 3', 'timeout');
+  await app.pressButton('Fetch covers');
+  await captureState('covers-progress');
+  await app.getText('1 cover could not be fetched').waitFor();
+  await captureState('covers-failed');
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import type { CameraViewProps } from '@/services/Camera';
@@ -75,10 +75,15 @@ export function CameraScreen({
 }
 
 /** A clear window in the overlay. Its shadow dims the rest of the camera image. */
-export function CameraFrame({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+export function CameraFrame({
+  style,
+  onLayout,
+}: Pick<ViewProps, 'style' | 'onLayout'>): ReactElement {
   const { width, height } = useLayout();
   const boxShadow = `0 0 0 ${Math.max(width, height)}px ${DARK_COLORS.scrim}`;
-  return <View style={[styles.frame, { boxShadow }, style]} />;
+  return (
+    <View testID="camera-frame" onLayout={onLayout} style={[styles.frame, { boxShadow }, style]} />
+  );
 }
 
 const styles = StyleSheet.create({

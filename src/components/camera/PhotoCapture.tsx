@@ -1,9 +1,10 @@
 import KeyboardIcon from '@hugeicons/core-free-icons/KeyboardIcon';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { ViewRegion } from '@/services/Camera';
 import { useLayout } from '@/themes/layout';
 import { createThemedStyles, useTheme } from '@/themes/theme';
 import { RADII, SPACING } from '@/themes/tokens';
@@ -25,6 +26,8 @@ interface PhotoCaptureProps extends CameraFlowProps {
   instruction: string;
   /** Replaces `instruction` until the promise of onPhoto settles. */
   busyMessage: string;
+  /** Gives the frame this ratio of width to height, and crops the photo to the frame. */
+  cropAspectRatio?: number;
   /** The photo at `uri` is deleted when the promise settles. A rejection asks for another photo. */
   onPhoto: (uri: string) => Promise<void>;
 }
@@ -33,6 +36,7 @@ function PhotoOverlay({
   instruction,
   busyMessage,
   alternative,
+  cropAspectRatio,
   shutter: { status, takePhoto },
   torch,
 }: PhotoCaptureProps & { shutter: Shutter; torch: Torch }): ReactElement {
@@ -43,10 +47,19 @@ function PhotoOverlay({
     status
   ];
   useAnnouncement(statusMessage);
+  const [overlayTop, setOverlayTop] = useState(0);
+  const [frame, setFrame] = useState<ViewRegion | null>(null);
+  const isCropped = frame !== null && cropAspectRatio !== undefined;
 
   return (
-    <Stack style={[styles.overlay, padding]}>
-      <CameraFrame style={styles.frame} />
+    <Stack
+      onLayout={(event) => setOverlayTop(event.nativeEvent.layout.y)}
+      style={[styles.overlay, padding]}
+    >
+      <CameraFrame
+        onLayout={(event) => setFrame(event.nativeEvent.layout)}
+        style={[styles.frame, isCropped && { maxWidth: frame.height * cropAspectRatio }]}
+      />
       <Text color="onPrimary" align="center" maxScale={1.5}>
         {statusMessage ?? instruction}
       </Text>
@@ -56,7 +69,7 @@ function PhotoOverlay({
           label="Take photo"
           aria-busy={status === 'busy'}
           disabled={status === 'starting' || status === 'busy'}
-          onPress={takePhoto}
+          onPress={() => takePhoto(isCropped ? { ...frame, y: overlayTop + frame.y } : undefined)}
           style={styles.shutterRing}
         >
           <View style={styles.shutter}>
@@ -87,7 +100,7 @@ export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   overlay: { flex: 1, paddingTop: SPACING.sm },
-  frame: { flex: 1 },
+  frame: { flex: 1, width: '100%', alignSelf: 'center' },
   controls: { justifyContent: 'center', paddingBottom: SPACING.sm },
   alternative: {
     borderRadius: RADII.full,

@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 
 import { useAction } from '@/hooks/useAction';
-import type { CameraHandle, CameraViewProps } from '@/services/Camera';
+import type { CameraHandle, CameraViewProps, ViewRegion } from '@/services/Camera';
 import { useServices } from '@/services/useServices';
 
 export interface Shutter {
   status: 'starting' | 'ready' | 'busy' | 'failed';
-  takePhoto: () => void;
+  takePhoto: (region?: ViewRegion) => void;
   viewProps: Pick<CameraViewProps, 'ref' | 'onReady'>;
 }
 
@@ -24,12 +24,12 @@ export function useShutter(onPhoto: (uri: string) => Promise<void>): Shutter {
     }
   }
 
-  const takePhoto = useAction(async () => {
+  const takePhoto = useAction(async (region?: ViewRegion) => {
     if (!cameraRef.current) return;
     haptics.signalSelection();
     setStatus('busy');
     try {
-      await processPhoto(await cameraRef.current.takePhoto());
+      await processPhoto(await cameraRef.current.takePhoto(region));
       setStatus('ready');
     } catch (error) {
       crashReporter.reportError(error);

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { chipsInputSchema, createChipsInput, resolveChipsInput } from '@/domain/chipsInput';
-import { formatYear } from '@/domain/formatting';
+import { chipItemsSchema, createChipsInput } from '@/domain/chipsInput';
+import { describeLengthLimit, formatYear } from '@/domain/formatting';
 import { INVALID_ISBN_MESSAGE, parseIsbn } from '@/domain/isbn';
 import { bookSchema, type Book } from '@/domain/records';
 import { collapseWhitespace, trimToNull } from '@/domain/text';
 
 const MAX_TEXT_LENGTH = 1000;
-const TOO_LONG_MESSAGE = 'Use at most 1,000 characters';
+const TOO_LONG_MESSAGE = describeLengthLimit(MAX_TEXT_LENGTH);
 const YEAR_PATTERN = /^(-?[1-9]\d{0,3}|[1-9]\d{0,3} ?BCE?)?$/i;
 const PAGES_PATTERN = /^([1-9]\d{0,5})?$/;
 
@@ -24,7 +24,7 @@ export const bookFormSchema = z.object({
     .min(1, 'Enter a title')
     .max(MAX_TEXT_LENGTH, TOO_LONG_MESSAGE)
     .transform(collapseWhitespace),
-  authors: chipsInputSchema.transform(resolveChipsInput),
+  authors: chipItemsSchema,
   isbn: z
     .string()
     .trim()
@@ -39,8 +39,8 @@ export const bookFormSchema = z.object({
     .transform((text) => (text === '' ? null : Number(text))),
   status: bookSchema.shape.status,
   rating: bookSchema.shape.rating,
-  tags: chipsInputSchema.transform(resolveChipsInput),
-  themes: chipsInputSchema.transform(resolveChipsInput),
+  tags: chipItemsSchema,
+  themes: chipItemsSchema,
 });
 
 export type BookFormInput = z.input<typeof bookFormSchema>;

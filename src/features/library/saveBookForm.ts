@@ -4,6 +4,7 @@ import { getRecord } from '@/database/readRecords';
 import { createRecordKeys, editRecord, saveRecords } from '@/database/writeRecords';
 import { createBookContent } from '@/domain/recordContent';
 import type { Book } from '@/domain/records';
+import { createConflictCopy, hasDisplacedText } from '@/features/sync/engine/conflicts';
 
 import { createStatusChange } from './statusChange';
 
@@ -27,15 +28,25 @@ function createStatusFields(book: Book, changes: Partial<Book>, now: number): Pa
   return book.status === 'pendingLookup' && changes.isbn13 === null ? { status: 'want' } : {};
 }
 
+/** `openedBook` is the book as it was when the form opened. */
 export async function updateBook(
   transaction: Transaction,
-  bookId: string,
+  openedBook: Book,
   changes: Partial<Book>,
 ): Promise<void> {
+  const bookId = openedBook.id;
   if (Object.keys(changes).length === 0) return;
   // Another device may have deleted the book while the form was open.
   await restoreBooks(transaction, [bookId]);
   const book = await getRecord(transaction, 'book', bookId);
-  const statusFields = book && createStatusFields(book, changes, transaction.getNow());
+  if (!book) throw new Error(`book with id ${bookId} does not exist`);
+
+  // Text that another device saved since the form opened goes to Recently deleted.
+  const hasRemoteText =
+    book.updatedBy !== transaction.installId && hasDisplacedText(book, openedBook);
+  if (hasRemoteText && hasDisplacedText(book, { ...book, ...changes })) {
+    await saveRecords(transaction, [createConflictCopy(book)], 'reader');
+  }
+  const statusFields = createStatusFields(book, changes, transaction.getNow());
   await editRecord(transaction, 'book', bookId, { ...changes, ...statusFields });
 }

@@ -73,12 +73,12 @@ export function useBookForm({ book, scan }: BookFormSubject): BookForm {
     navigation.replace('BookDetail', { bookId });
   }
 
-  async function submitChanges(bookId: string, values: BookFormValues): Promise<void> {
+  async function submitChanges(openedBook: Book, values: BookFormValues): Promise<void> {
     const changedValues = pickChangedValues(values, form.getValues(), initialInput);
     const changes = { ...convertToBookFields(changedValues), ...(await cover.storeCover()) };
     await database.runTransaction(async (transaction) => {
-      await updateBook(transaction, bookId, changes);
-      await saveCoverLookup(transaction, bookId);
+      await updateBook(transaction, openedBook, changes);
+      await saveCoverLookup(transaction, openedBook.id);
     });
     isSavedRef.current = true;
     navigation.goBack();
@@ -88,7 +88,7 @@ export function useBookForm({ book, scan }: BookFormSubject): BookForm {
     // The screen still takes taps during its exit transition.
     if (isSavedRef.current) return;
     await form.handleSubmit((values) =>
-      book ? submitChanges(book.id, values) : submitNewBook(values),
+      book ? submitChanges(book, values) : submitNewBook(values),
     )();
   });
 

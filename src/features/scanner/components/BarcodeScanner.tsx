@@ -89,7 +89,7 @@ export function BarcodeScanner({
 const useStyles = createThemedStyles((colors) => ({
   viewfinder: { flex: 1, alignItems: 'center' },
   topSpacer: { flex: 2 },
-  bottomSpacer: { flex: 1 },
+  bottomSpacer: { flex: 1, minHeight: SPACING.sm },
   frame: { width: 316, maxWidth: '100%', height: 186, flexShrink: 1 },
   invalidFrame: { borderColor: colors.error },
   status: { height: 104, minHeight: 48, flexShrink: 4, justifyContent: 'center' },

@@ -1,7 +1,7 @@
 import BarcodeScanIcon from '@hugeicons/core-free-icons/BarcodeScanIcon';
 import KeyboardIcon from '@hugeicons/core-free-icons/KeyboardIcon';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { ActivityIndicator, Divider } from 'react-native-paper';
 
 import { Switch } from '@/components/controls/Switch';
@@ -18,9 +18,26 @@ import type { BatchScan } from '../hooks/useBatchScan';
 
 const LOOKUP_MESSAGE = 'Looking up this book…';
 
-function Panel({ children }: { children: ReactNode }): ReactElement {
-  const padding = { paddingHorizontal: useLayout().gutter, paddingBottom: useBottomInset() };
-  return <View style={[useStyles().panel, padding]}>{children}</View>;
+interface PanelProps {
+  list?: ReactNode;
+  /** Rows, which scroll when large text makes them too tall. */
+  children: ReactNode;
+}
+
+function Panel({ list, children }: PanelProps): ReactElement {
+  const styles = useStyles();
+  const { gutter, height } = useLayout();
+  const padding = { paddingHorizontal: gutter, paddingBottom: useBottomInset() };
+  const maxRowsHeight = height * (list ? 0.22 : 0.4);
+  return (
+    <View style={[styles.panel, padding]}>
+      {list}
+      {list && <Divider bold />}
+      <ScrollView bounces={false} style={[styles.rows, { maxHeight: maxRowsHeight }]}>
+        {children}
+      </ScrollView>
+    </View>
+  );
 }
 
 interface ScanPanelProps {
@@ -42,13 +59,7 @@ export function ScanPanel({
     : 'Offline: details are filled in later';
 
   return (
-    <Panel>
-      {hasEntries && (
-        <>
-          <BatchList batch={batch} />
-          <Divider bold />
-        </>
-      )}
+    <Panel list={hasEntries && <BatchList batch={batch} />}>
       <ListRow
         icon={BarcodeScanIcon}
         title="Keep scanning"
@@ -89,4 +100,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
+  rows: { flexGrow: 0, flexShrink: 0 },
 }));

@@ -38,12 +38,15 @@ export function useCoverFetching(importJobId: string | null): CoverFetching {
   const [maxQueuedCount, setMaxQueuedCount] = useState(0);
   if (queuedCount > maxQueuedCount) setMaxQueuedCount(queuedCount);
 
+  const retryFetching = useAction(worker.retryTasks, 'The covers could not be saved. Try again.');
   const startFetching = useWriteAction(
     (transaction) => requestMissingCovers(transaction, importJobId),
-    () => setMaxQueuedCount(queuedCount + unrequestedCount),
+    () => {
+      setMaxQueuedCount(queuedCount + unrequestedCount);
+      if (isStalled) retryFetching.run();
+    },
   );
   const cancelRequests = useWriteAction(cancelCoverRequests);
-  const retryFetching = useAction(worker.retryTasks, 'The covers could not be saved. Try again.');
 
   function getState(): CoverFetchingState {
     if (unrequestedCount > 0) return { kind: 'asking', bookCount: unrequestedCount };

@@ -7,6 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { BookCover } from '@/components/books/BookCover';
+import { COVER_ASPECT_RATIO } from '@/components/books/coverDesign';
 import { PhotoCapture } from '@/components/camera/PhotoCapture';
 import { Button } from '@/components/controls/Button';
 import { Row } from '@/components/layout/Stack';
@@ -86,6 +87,7 @@ export function CoverField({
           purpose="The photo becomes the book’s cover, and its title is read on your phone."
           instruction="Fill the frame with the front cover"
           busyMessage="Reading the cover…"
+          cropAspectRatio={COVER_ASPECT_RATIO}
           alternative={{ label: 'Type instead', onPress: camera.close }}
           onClose={camera.close}
           onPhoto={async (uri) => {
