@@ -6,6 +6,7 @@ import type { SharedFile } from '@/services/ShareSheet';
 
 import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakePersonalCloud } from './fakes/fakeCloudStorage';
+import { FakeDatePicker } from './fakes/FakeDatePicker';
 import { createFakeHaptics } from './fakes/fakeHaptics';
 import { createFakeLinks } from './fakes/fakeLinks';
 import { createFakeLookupServices } from './fakes/fakeLookupServices';
@@ -48,6 +49,7 @@ export function createTestServices() {
     personalCloud: createFakePersonalCloud(),
     links: createFakeLinks(),
     viewCapturer: { capturePng: jest.fn(async () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47)) },
+    DatePicker: FakeDatePicker,
     crashReporter: { reportError: jest.fn() },
   } satisfies Services;
 }

@@ -4,6 +4,7 @@ import { createFakeHaptics } from '@test/fakes/fakeHaptics';
 import type { FakeLinks } from '@test/fakes/fakeLinks';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from '@test/fakes/fakeNetworkMonitor';
 
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserEmbeddingModel } from './browserEmbeddingModel';
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserDocumentPicker, createBrowserImagePicker } from './browserPickers';
@@ -52,6 +53,7 @@ export async function createDevServices(): Promise<DevServices> {
     personalCloud: createDevPersonalCloud(),
     links: createDevLinks(),
     viewCapturer: createViewShotCapturer(),
+    DatePicker: BrowserDatePicker,
     crashReporter: { reportError: (error) => console.warn(error) },
   };
 }

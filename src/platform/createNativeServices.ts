@@ -19,6 +19,7 @@ import { createHttpRecommendationClient } from './httpRecommendationClient';
 import { loadInstallId } from './installId';
 import { createMlKitTextRecognizer } from './mlKitTextRecognizer';
 import { createMmkvKeyValueStore } from './mmkvKeyValueStore';
+import { NativeDatePicker } from './NativeDatePicker';
 import { createNativePersonalCloud } from './nativePersonalCloud';
 import { createNetInfoMonitor } from './netInfoMonitor';
 import { createSentryCrashReporter } from './sentryCrashReporter';
@@ -29,6 +30,7 @@ export function createNativeServices(): Services {
   const { lookupUrls, recommendationsUrl, sentryDsn, shareBaseUrl } = readConfiguration();
   return {
     // First, so that it can report a failure in any adapter below.
+    DatePicker: NativeDatePicker,
     crashReporter: createSentryCrashReporter(sentryDsn),
     installId: loadInstallId(),
     createUuid: randomUUID,

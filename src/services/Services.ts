@@ -1,6 +1,7 @@
 import type { Camera } from './Camera';
 import type { PersonalCloud } from './CloudStorage';
 import type { CrashReporter } from './CrashReporter';
+import type { DatePicker } from './DatePicker';
 import type { DocumentPicker } from './DocumentPicker';
 import type { EmbeddingModel } from './EmbeddingModel';
 import type { FileSystem } from './FileSystem';
@@ -40,5 +41,6 @@ export interface Services extends LookupServices {
   personalCloud: PersonalCloud;
   links: Links;
   viewCapturer: ViewCapturer;
+  DatePicker: DatePicker;
   crashReporter: CrashReporter;
 }

@@ -3,7 +3,7 @@ import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createChipsInput, type ChipsInput } from '@/domain/chipsInput';
+import { createChipsInput, findChipsError, type ChipsInput } from '@/domain/chipsInput';
 import { createLabelKey, normalizeLabels } from '@/domain/labels';
 import { foldText } from '@/domain/text';
 import { SPACING } from '@/themes/tokens';
@@ -16,7 +16,7 @@ import { HorizontalScroller } from '../layout/HorizontalScroller';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-interface ChipsFieldProps extends FieldProps {
+interface ChipsFieldProps extends Omit<FieldProps, 'error'> {
   value: ChipsInput;
   onChange: (value: ChipsInput) => void;
   placeholder: string;
@@ -42,6 +42,7 @@ export function ChipsField({
   ...fieldProps
 }: ChipsFieldProps): ReactElement {
   const { items, pendingText } = value;
+  const error = findChipsError(value);
   const visibleSuggestions = filterSuggestions(suggestions, value);
 
   function addItem(item: string): void {
@@ -78,7 +79,7 @@ export function ChipsField({
   );
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} error={error}>
       <InputBox
         label={fieldProps.label}
         value={pendingText}
@@ -89,7 +90,7 @@ export function ChipsField({
         enterKeyHint="done"
         autoCapitalize={itemKind === 'name' ? 'words' : 'none'}
         autoCorrect={false}
-        hasError={fieldProps.error !== undefined}
+        hasError={error !== undefined}
         header={itemChips}
         trailing={
           pendingText.trim() !== '' && (

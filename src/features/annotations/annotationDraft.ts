@@ -1,11 +1,16 @@
 import { z } from 'zod';
 
-import { chipsInputSchema, createChipsInput, resolveChipsInput } from '@/domain/chipsInput';
-import { formatNumber } from '@/domain/formatting';
+import {
+  chipsInputSchema,
+  createChipsInput,
+  findChipsError,
+  resolveChipsInput,
+} from '@/domain/chipsInput';
+import { describeLengthLimit } from '@/domain/formatting';
 import { quoteSchema, type Annotation, type AnnotationType, type Quote } from '@/domain/records';
 import { trimToNull } from '@/domain/text';
 
-const MAX_LENGTHS = { text: 100_000, location: 200, comment: 100_000 } as const;
+export const MAX_LENGTHS = { text: 100_000, location: 200, comment: 100_000 } as const;
 
 /** What an editor edits: the annotation with annotationId, or a new one for the book. */
 export interface EditorTarget {
@@ -33,7 +38,7 @@ export const annotationDraftSchema = z.object({
 export type AnnotationInput = z.infer<typeof annotationInputSchema>;
 export type AnnotationDraft = z.infer<typeof annotationDraftSchema>;
 export type AnnotationFields = Pick<Quote, keyof AnnotationInput>;
-export type AnnotationErrors = Partial<Record<keyof typeof MAX_LENGTHS, string>>;
+export type AnnotationErrors = Partial<Record<keyof AnnotationInput, string>>;
 
 export function createAnnotationDraft(annotation: Annotation | null): AnnotationDraft {
   const quote = annotation?.type === 'quote' ? annotation : null;
@@ -88,8 +93,10 @@ export function validateAnnotationInput(
   const errors: AnnotationErrors = {};
   for (const name of ['text', 'location', 'comment'] as const) {
     if (input[name].length > MAX_LENGTHS[name])
-      errors[name] = `Use at most ${formatNumber(MAX_LENGTHS[name])} characters`;
+      errors[name] = describeLengthLimit(MAX_LENGTHS[name]);
   }
+  const tagsError = findChipsError(input.tags);
+  if (tagsError) errors.tags = tagsError;
   if (input.text.trim() === '') errors.text = `Enter the text of the ${type}`;
   return errors;
 }

@@ -20,6 +20,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useLayout } from '@/themes/layout';
 import { SPACING } from '@/themes/tokens';
 
+import { FinishDate } from './FinishDate';
 import { useBookActions } from '../../hooks/useBookActions';
 import type { BookDetail } from '../../hooks/useBookDetail';
 
@@ -31,7 +32,7 @@ const STACKED_TITLE_LENGTH = 90;
 
 export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
   const { contentWidth, isLargeText } = useLayout();
-  const { setRating, setStatus } = useBookActions(book);
+  const { setFinishedAt, setRating, setStatus } = useBookActions(book);
   const statusSheet = useDisclosure();
   const title = formatBookTitle(book);
   const isStacked = isLargeText || title.length > STACKED_TITLE_LENGTH;
@@ -69,6 +70,9 @@ export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
             trailingIcon={ArrowDown01Icon}
             onPress={statusSheet.open}
           />
+          {(book.status === 'read' || book.finishedAt !== null) && (
+            <FinishDate finishedAt={book.finishedAt} onChange={setFinishedAt} />
+          )}
         </ChipGroup>
       </View>
       <StatusSheet

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { HorizontalScroller } from '@/components/layout/HorizontalScroller';
 import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
-import { formatDate, formatNumber, joinDetails } from '@/domain/formatting';
+import { formatNumber, joinDetails } from '@/domain/formatting';
 import { ResearchRow } from '@/features/research/components/ResearchRow';
 import { PendingLookupCard } from '@/features/scanner/components/PendingLookupCard';
 import { SPACING } from '@/themes/tokens';
@@ -66,11 +66,7 @@ export function DetailOverview({
   tab,
   onChangeTab,
 }: DetailOverviewProps): ReactElement {
-  const facts = joinDetails([
-    book.publisher,
-    book.isbn13 && `ISBN\u00A0${book.isbn13}`,
-    book.finishedAt !== null && `Finished\u00A0${formatDate(book.finishedAt)}`,
-  ]);
+  const facts = joinDetails([book.publisher, book.isbn13 && `ISBN\u00A0${book.isbn13}`]);
   const tabOptions = DETAIL_TABS.map((value) => ({
     value,
     label:
