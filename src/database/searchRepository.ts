@@ -54,8 +54,9 @@ export interface CrossRefWithBooks {
 /** Its parameters are an FTS5 expression, then those of `scope`. */
 function createFromClause({ type, scope }: MatchQuery): string {
   const { table } = SEARCH_INDEXES[type];
+  // The unary plus stops SQLite from running the full-text query once for each rowid in scope.
   const scopeClause = scope
-    ? `AND EXISTS (SELECT 1 FROM ${TABLE_NAMES[type]} WHERE rowId = ${table}.rowid AND ${scope.sql})`
+    ? `AND +rowid IN (SELECT rowId FROM ${TABLE_NAMES[type]} WHERE ${scope.sql})`
     : '';
   return `FROM ${table} WHERE ${table} MATCH ? ${scopeClause}`;
 }

@@ -6,9 +6,9 @@ import { useContentPadding } from '@/components/layout/useContentPadding';
 import { SPACING } from '@/themes/tokens';
 
 interface ScrollBodyProps {
-  isHidden: boolean;
+  isHidden?: boolean;
   /** Scrolls to the top each time that it becomes true. */
-  shouldShowTop: boolean;
+  shouldShowTop?: boolean;
   children: ReactNode;
 }
 

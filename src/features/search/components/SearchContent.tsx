@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
+import { PastedLinkResult } from '@/features/sharing/components/PastedLinkResult';
 
 import { KeywordResults } from './KeywordResults';
 import { NoMatchesState } from './NoMatchesState';
@@ -33,6 +34,12 @@ function ActiveView({ search, bookId }: ActiveViewProps): ReactElement | null {
   switch (view.kind) {
     case 'idle':
       return null;
+    case 'shareLink':
+      return (
+        <ScrollBody>
+          <PastedLinkResult payload={view.payload} onOpened={() => search.setText('')} />
+        </ScrollBody>
+      );
     case 'keyword':
       return (
         <KeywordResults

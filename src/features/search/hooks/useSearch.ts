@@ -2,12 +2,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { findSharePayload } from '@/features/sharing/link/shareUrl';
+
 import { useRecentSearches } from './useRecentSearches';
 import type { RecentSearch, SearchMode } from '../recentSearches';
 import { useIsThematicAvailable } from '../thematic/hooks/useThematicEngine';
 
 /** What the Search tab shows under its field. ActiveView has one case for each kind. */
-export type SearchView = { kind: 'idle' } | { kind: SearchMode; query: string };
+export type SearchView =
+  { kind: 'idle' } | { kind: 'shareLink'; payload: string } | { kind: SearchMode; query: string };
 
 export interface Search {
   text: string;
@@ -24,7 +27,9 @@ export interface Search {
 }
 
 function selectView(query: string, mode: SearchMode): SearchView {
-  return query === '' ? { kind: 'idle' } : { kind: mode, query };
+  if (query === '') return { kind: 'idle' };
+  const payload = findSharePayload(query);
+  return payload === null ? { kind: mode, query } : { kind: 'shareLink', payload };
 }
 
 export function useSearch(): Search {
@@ -35,9 +40,13 @@ export function useSearch(): Search {
   const isThematicAvailable = useIsThematicAvailable();
   const mode = isThematicAvailable ? selectedMode : 'keyword';
   // The field shows each keystroke before the results render.
-  const query = useDeferredValue(text.trim());
+  const view = selectView(useDeferredValue(text.trim()), mode);
 
   useFocusEffect(useCallback(() => () => setHasFocusedField(false), []));
+
+  function saveSearch(): void {
+    if (view.kind !== 'shareLink') addSearch({ query: text, mode });
+  }
 
   function repeatSearch(search: RecentSearch): void {
     setText(search.query);
@@ -51,11 +60,11 @@ export function useSearch(): Search {
     setText,
     mode,
     setMode,
-    view: selectView(query, mode),
+    view,
     isThematicAvailable,
     hasFocusedField,
     markFieldFocused: () => setHasFocusedField(true),
-    saveSearch: () => addSearch({ query: text, mode }),
+    saveSearch,
     repeatSearch,
   };
 }
