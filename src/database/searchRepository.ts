@@ -28,7 +28,7 @@ const SEARCH_INDEXES: Record<SearchableType, { table: string; weights: number[] 
   book: { table: SEARCH_TABLE_NAMES.book, weights: [4, 2, 0.5] },
   note: { table: SEARCH_TABLE_NAMES.note, weights: [1, 0, 1] },
   quote: { table: SEARCH_TABLE_NAMES.quote, weights: [1, 0.5, 1] },
-  crossRef: { table: 'crossRefsSearch', weights: [1] },
+  crossRef: { table: SEARCH_TABLE_NAMES.crossRef, weights: [1] },
 };
 
 export interface MatchQuery {
