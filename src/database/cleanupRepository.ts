@@ -74,8 +74,7 @@ export async function eraseDeletedText(
   database: Database,
   recordTypes: readonly string[],
 ): Promise<void> {
-  const searchTableNames = { ...SEARCH_TABLE_NAMES, crossRef: 'crossRefsSearch' };
-  for (const [type, table] of Object.entries(searchTableNames)) {
+  for (const [type, table] of Object.entries(SEARCH_TABLE_NAMES)) {
     if (!recordTypes.includes(type)) continue;
     await database.runTransaction((transaction) =>
       transaction.run(`INSERT INTO ${table} (${table}) VALUES ('optimize')`),
