@@ -40,6 +40,8 @@ export function createTestServices() {
       shareText: jest.fn(async (_text: string) => {}),
     },
     networkMonitor: createFakeNetworkMonitor(),
+    screenReader: { isEnabled: jest.fn(async () => false), moveFocus: jest.fn() },
+    nativeAppearance: { setColorScheme: jest.fn(), setWindowColor: jest.fn() },
     haptics: createFakeHaptics(),
     embeddingModel: nodeEmbeddingModel,
     recommendationClient: createFakeRecommendationClient(),

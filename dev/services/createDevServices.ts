@@ -44,6 +44,9 @@ export async function createDevServices(): Promise<DevServices> {
     documentPicker: createBrowserDocumentPicker(),
     shareSheet: createBrowserShareSheet(),
     networkMonitor,
+    // A page cannot detect a screen reader, and the browser's Modal moves the focus itself.
+    screenReader: { isEnabled: async () => false, moveFocus: () => {} },
+    nativeAppearance: { setColorScheme: () => {}, setWindowColor: () => {} },
     haptics: createFakeHaptics(),
     embeddingModel: createBrowserEmbeddingModel(),
     recommendationClient: devRecommendationClient,

@@ -19,8 +19,10 @@ import { createHttpRecommendationClient } from './httpRecommendationClient';
 import { loadInstallId } from './installId';
 import { createMlKitTextRecognizer } from './mlKitTextRecognizer';
 import { createMmkvKeyValueStore } from './mmkvKeyValueStore';
+import { createNativeAppearance } from './nativeAppearance';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNativePersonalCloud } from './nativePersonalCloud';
+import { createNativeScreenReader } from './nativeScreenReader';
 import { createNetInfoMonitor } from './netInfoMonitor';
 import { createSentryCrashReporter } from './sentryCrashReporter';
 import { createTfliteEmbeddingModel } from './tfliteEmbeddingModel';
@@ -30,7 +32,6 @@ export function createNativeServices(): Services {
   const { lookupUrls, recommendationsUrl, sentryDsn, shareBaseUrl } = readConfiguration();
   return {
     // First, so that it can report a failure in any adapter below.
-    DatePicker: NativeDatePicker,
     crashReporter: createSentryCrashReporter(sentryDsn),
     installId: loadInstallId(),
     createUuid: randomUUID,
@@ -48,6 +49,9 @@ export function createNativeServices(): Services {
     documentPicker: createExpoDocumentPicker(),
     shareSheet: createExpoShareSheet(),
     networkMonitor: createNetInfoMonitor(),
+    DatePicker: NativeDatePicker,
+    screenReader: createNativeScreenReader(),
+    nativeAppearance: createNativeAppearance(),
     haptics: createExpoHaptics(),
     embeddingModel: createTfliteEmbeddingModel(),
     recommendationClient:

@@ -10,8 +10,10 @@ import type { ImagePicker, ImageResizer } from './ImageServices';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Links } from './Links';
 import type { LookupServices } from './LookupServices';
+import type { NativeAppearance } from './NativeAppearance';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { RecommendationClient } from './RecommendationClient';
+import type { ScreenReader } from './ScreenReader';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlDatabase } from './SqlDatabase';
 import type { TextRecognizer } from './TextRecognizer';
@@ -32,6 +34,8 @@ export interface Services extends LookupServices {
   documentPicker: DocumentPicker;
   shareSheet: ShareSheet;
   networkMonitor: NetworkMonitor;
+  screenReader: ScreenReader;
+  nativeAppearance: NativeAppearance;
   haptics: Haptics;
   embeddingModel: EmbeddingModel;
   /** Null when no server address is configured. */
