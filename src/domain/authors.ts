@@ -1,7 +1,8 @@
-const NAME_SUFFIX_PATTERN = /(?:[\s,]+(?:jr|sr|ii|iii|ph\.?d)\.?)+$/i;
+const NAME_SUFFIX_PATTERN = /^(?:jr|sr|ii|iii|ph\.?d)\.?$/i;
 
 /** Returns the last word of the family name, for "First Last" and "Last, First" alike. */
 export function getSurname(author: string): string {
-  const [beforeComma = ''] = author.trim().replace(NAME_SUFFIX_PATTERN, '').split(',');
-  return beforeComma.trim().replace(NAME_SUFFIX_PATTERN, '').split(/\s+/).at(-1) ?? '';
+  const [beforeComma = ''] = author.split(',', 1);
+  const [firstWord = '', ...laterWords] = beforeComma.trim().split(/\s+/);
+  return laterWords.filter((word) => !NAME_SUFFIX_PATTERN.test(word)).at(-1) ?? firstWord;
 }

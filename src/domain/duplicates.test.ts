@@ -1,4 +1,4 @@
-import { findDuplicateBook } from './duplicates';
+import { findDuplicateBook, splitSeriesSuffix } from './duplicates';
 
 function buildCandidate(title: string, author = 'Imogen Harte', isbn13: string | null = null) {
   return { title, authors: [author], isbn13 };
@@ -64,4 +64,11 @@ it('prefers an ISBN match to a title match', () => {
   expect(findDuplicateBook({ ...sameEdition }, [buildCandidate('Salt'), sameEdition])).toBe(
     sameEdition,
   );
+});
+
+it('removes 20,000 series suffixes without overflowing the stack', () => {
+  expect(splitSeriesSuffix(`Tides${' (#2)'.repeat(20_000)}`)).toEqual({
+    baseTitle: 'Tides',
+    seriesNumber: 2,
+  });
 });

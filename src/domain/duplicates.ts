@@ -12,7 +12,7 @@ export interface BookIdentity {
   surnameKey: string;
 }
 
-const TRAILING_GROUP_PATTERN = /\(([^()]*)\)\s*$/;
+const GROUP_PATTERN = /^\(([^()]*)\)$/;
 const SERIES_NUMBER_PATTERN = /(?:#|\bbook\s+)(\d+(?:\.\d+)?)/i;
 const EDITION_PATTERN = /\bedition\s*$/i;
 const PUNCTUATION_PATTERN = /\p{P}/gu;
@@ -28,15 +28,18 @@ export function splitSeriesSuffix(title: string): {
   baseTitle: string;
   seriesNumber: number | null;
 } {
-  const match = TRAILING_GROUP_PATTERN.exec(title);
-  const group = match?.[1] ?? '';
-  const numberText = SERIES_NUMBER_PATTERN.exec(group)?.[1];
-  const isSuffix = numberText !== undefined || EDITION_PATTERN.test(group);
-  if (!match || match.index === 0 || !isSuffix) {
-    return { baseTitle: title.trim(), seriesNumber: null };
+  let baseTitle = title.trim();
+  let seriesNumber: number | null = null;
+  while (baseTitle.endsWith(')')) {
+    const groupIndex = baseTitle.lastIndexOf('(');
+    const group = GROUP_PATTERN.exec(baseTitle.slice(groupIndex))?.[1] ?? '';
+    const numberText = SERIES_NUMBER_PATTERN.exec(group)?.[1];
+    const isSuffix = groupIndex > 0 && (numberText !== undefined || EDITION_PATTERN.test(group));
+    if (!isSuffix) break;
+    if (numberText !== undefined) seriesNumber ??= Number(numberText);
+    baseTitle = baseTitle.slice(0, groupIndex).trimEnd();
   }
-  const remainder = splitSeriesSuffix(title.slice(0, match.index));
-  return numberText === undefined ? remainder : { ...remainder, seriesNumber: Number(numberText) };
+  return { baseTitle, seriesNumber };
 }
 
 export function createBookIdentity({ title, authors, isbn13 }: DuplicateCandidate): BookIdentity {
