@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -7,6 +8,8 @@ import type { PageRange } from '@/database/sql';
 import { useDatabase } from './useDatabase';
 
 export const PAGE_SIZE = 60;
+/** A reload reads every loaded page, so a hidden list with more waits until it is shown again. */
+export const MAX_BACKGROUND_PAGE_COUNT = 3;
 
 export interface PagedQuery<Item> {
   items: Item[];
@@ -25,6 +28,7 @@ export function usePagedQuery<Item>(
   readPage: (database: Database, page: PageRange) => Promise<Item[]>,
 ): PagedQuery<Item> {
   const database = useDatabase();
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: ['library', ...key],
     queryFn: ({ pageParam }) => readPage(database, { offset: pageParam, limit: PAGE_SIZE }),
@@ -32,14 +36,19 @@ export function usePagedQuery<Item>(
     getNextPageParam: (lastPage, _pages, lastOffset) =>
       lastPage.length < PAGE_SIZE ? undefined : lastOffset + PAGE_SIZE,
     placeholderData: keepPreviousData,
+    enabled: ({ state }) =>
+      isFocused || (state.data?.pages.length ?? 0) <= MAX_BACKGROUND_PAGE_COUNT,
   });
   const items = useMemo(() => query.data?.pages.flat() ?? [], [query.data]);
 
   async function loadNextPage(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // Cancelling a refetch would leave the loaded pages stale, so it is awaited.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
+    const pageCount = query.data?.pages.length;
+    let result = query;
+    // A call adds no page when it joins a running reload, or when a commit cancels it.
+    while (result.isEnabled && result.hasNextPage && result.data?.pages.length === pageCount) {
+      result = await query.fetchNextPage({ cancelRefetch: false });
+      if (result.isError) return;
+    }
   }
 
   return {
