@@ -21,6 +21,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function describeLengthLimit(maxLength: number): string {
+  return `Use at most ${formatCount(maxLength, 'character')}`;
+}
+
 export function formatDate(timestamp: number): string {
   return format(timestamp, isThisYear(timestamp) ? 'd MMM' : 'd MMM yyyy');
 }

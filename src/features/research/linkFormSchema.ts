@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ResearchLinkFields } from '@/database/researchLinkRepository';
+import { describeLengthLimit } from '@/domain/formatting';
 
 import { createCatalogTemplate, type CatalogSystem } from './catalogSystems';
 import { TEMPLATE_ERROR_MESSAGES } from './linkMessages';
@@ -36,7 +37,7 @@ export function createLinkFormSchema(
     .string()
     .trim()
     .min(1, 'Enter a name')
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
+    .max(MAX_NAME_LENGTH, describeLengthLimit(MAX_NAME_LENGTH));
   const templateSchema = z
     .string('Paste the whole address of a search in the catalogue')
     .superRefine((template, context) => {

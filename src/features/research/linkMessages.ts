@@ -1,5 +1,5 @@
 import { groupByKey } from '@/domain/collections';
-import { formatList, formatNumber } from '@/domain/formatting';
+import { describeLengthLimit, formatList } from '@/domain/formatting';
 
 import {
   findTemplateError,
@@ -17,7 +17,7 @@ export const FIELD_NAMES: Record<Placeholder, string> = {
 };
 
 export const TEMPLATE_ERROR_MESSAGES: Record<TemplateError, string> = {
-  tooLong: `Use at most ${formatNumber(MAX_TEMPLATE_LENGTH)} characters`,
+  tooLong: describeLengthLimit(MAX_TEMPLATE_LENGTH),
   unsupportedScheme: 'Start the address with https:// or http://',
   placeholderInHost: 'Put placeholders after the site’s name and a slash',
   invalidUrl: 'Not a valid web address',
