@@ -40,6 +40,22 @@ it('sends one envelope with the type of the error', async () => {
   expect(await readSentBodies()).toEqual([expect.stringContaining('"type":"RangeError"')]);
 });
 
+it('sends the position and source map id of a Hermes frame', async () => {
+  const stack = 'Error\n    at saveQuote (address at /Endleaf.app/main.jsbundle:1:48212)';
+  const debugId = '5b0f4c6e-1d2a-4b3c-9d4e-5f6a7b8c9d0e';
+  // Sentry's Metro plugin defines this global in a release bundle.
+  Object.assign(globalThis, { _sentryDebugIds: { [stack]: debugId } });
+
+  createSentryCrashReporter(DSN).reportError(Object.assign(new Error(), { stack }));
+
+  const [body = ''] = await readSentBodies();
+  const filename = 'app:///main.jsbundle';
+  expect(JSON.parse(body.slice(body.lastIndexOf('\n')))).toMatchObject({
+    exception: { values: [{ stacktrace: { frames: [{ filename, lineno: 1, colno: 48_212 }] } }] },
+    debug_meta: { images: [{ code_file: filename, debug_id: debugId }] },
+  });
+});
+
 it('sends no marker from the scope', async () => {
   const reporter = createSentryCrashReporter(DSN);
   Sentry.withScope((scope) => {

@@ -10,9 +10,11 @@ scene('shared items', async ({ app, captureState }) => {
   await app.getControl('button', 'Add to library').waitFor();
   await captureState('shared-book');
   await app.pressButton('Add to library');
+  await app.getText('Added to your library').waitFor();
   await captureState('shared-book-added');
   await app.selectDevOption('Sample link', 'quote');
   await app.pressButton('Save quote');
+  await app.getText('Quote saved').waitFor();
   await captureState('shared-quote-saved');
   await app.selectDevOption('Sample link', 'book');
   await captureState('shared-book-duplicate');
@@ -47,5 +49,6 @@ scene('pasted link', async ({ app, captureState }) => {
   await app.openPreview();
   await app.pressTab('Search');
   await app.fillField('Search books, notes and quotes', SAMPLE_LINKS.quote);
+  await app.getControl('button', 'Open shared quote').waitFor();
   await captureState('search-pasted-link');
 });

@@ -20,7 +20,7 @@ const PROBLEM_STATES = {
   newerVersion: {
     illustration: 'link',
     title: 'Update Endleaf to open this link',
-    message: 'It was made with a newer version. Once you have updated, open the link again.',
+    message: 'It was made with a newer version. Open it again after updating.',
   },
 } as const;
 

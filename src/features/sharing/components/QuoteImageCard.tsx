@@ -40,7 +40,7 @@ function createCardStyles(text: string, palette: CardPalette, width: number): Ca
   return {
     card: {
       width,
-      minHeight: 450 * scale,
+      minHeight: Math.round(450 * scale),
       padding: 14 * scale,
       backgroundColor: palette.background,
     },

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
+import { App } from '@/App';
 import { selectRecords } from '@/database/readRecords';
 import type { RecordContent } from '@/domain/records';
 import { buildBook } from '@test/builders';
@@ -19,11 +20,21 @@ async function openLink(url: string, records: RecordContent[] = []) {
   return app;
 }
 
-it('shows the book of the link that launched the app', async () => {
+function launchWithLink(url: string) {
   const services = createTestServices();
-  services.links.openUrl(SAMPLE_LINKS.book);
-  await renderApp({ services });
+  services.links.openUrl(url);
+  render(<App services={services} />);
+}
+
+it('shows the book of the link that launched the app', async () => {
+  launchWithLink(SAMPLE_LINKS.book);
   expect(await screen.findByRole('heading', { name: book.title })).toBeOnTheScreen();
+});
+
+it('closes to the library after a link launched the app', async () => {
+  launchWithLink(SAMPLE_LINKS.book);
+  await pressButton('Close');
+  expect(await screen.findByText('No books yet')).toBeOnTheScreen();
 });
 
 it('writes no record when a link opens', async () => {
