@@ -7,19 +7,16 @@ import { createStatusChange } from '../statusChange';
 interface BookActions {
   setStatus: (status: ReadingStatus) => void;
   setRating: (rating: number | null) => void;
+  setFinishedAt: (finishedAt: number | null) => void;
 }
 
 export function useBookActions(book: Book): BookActions {
-  const setStatus = useWriteAction((transaction, status: ReadingStatus) =>
-    editRecord(
-      transaction,
-      'book',
-      book.id,
-      createStatusChange(book, status, transaction.getNow()),
-    ),
+  const editBook = useWriteAction((transaction, changes: Partial<Book>) =>
+    editRecord(transaction, 'book', book.id, changes),
   );
-  const setRating = useWriteAction((transaction, rating: number | null) =>
-    editRecord(transaction, 'book', book.id, { rating }),
-  );
-  return { setStatus: setStatus.run, setRating: setRating.run };
+  return {
+    setStatus: (status) => editBook.run(createStatusChange(book, status, Date.now())),
+    setRating: (rating) => editBook.run({ rating }),
+    setFinishedAt: (finishedAt) => editBook.run({ finishedAt }),
+  };
 }
