@@ -3,8 +3,10 @@ import { useRef, type RefObject } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import type { Transaction } from '@/database/Database';
+import { getRecord } from '@/database/readRecords';
 import { addResearchLink, type ResearchLinkFields } from '@/database/researchLinkRepository';
-import { editRecord } from '@/database/writeRecords';
+import { saveRecords } from '@/database/writeRecords';
+import { markRestored } from '@/domain/recordContent';
 import type { ResearchLink } from '@/domain/records';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useDatabase } from '@/hooks/useDatabase';
@@ -53,16 +55,11 @@ export function useLinkForm({ link, system }: LinkFormOptions): LinkFormState {
   }
 
   async function writeLink(transaction: Transaction, fields: ResearchLinkFields): Promise<void> {
-    if (!link) await addResearchLink(transaction, fields);
-    else if (hasChanges) {
-      // Another device may have deleted the link while the form was open.
-      await editRecord(transaction, 'researchLink', link.id, {
-        ...fields,
-        deleted: false,
-        deletionReason: null,
-        purged: false,
-      });
-    }
+    if (link && !hasChanges) return;
+    // Another device may have deleted or purged the link while the form was open.
+    const stored = link && (await getRecord(transaction, 'researchLink', link.id));
+    if (!stored || stored.purged) await addResearchLink(transaction, fields);
+    else await saveRecords(transaction, [markRestored({ ...stored, ...fields })], 'reader');
   }
 
   const saveLink = useAction(async () => {

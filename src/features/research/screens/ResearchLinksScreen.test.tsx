@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listResearchLinks } from '@/database/researchLinkRepository';
+import { editRecord } from '@/database/writeRecords';
 import { fillField, pressButton, pressControl, pressTab, renderApp } from '@test/renderApp';
 
 // The list needs hooks that Reanimated's mock lacks. test/e2e/researchLinks.spec.ts covers dragging.
@@ -158,6 +159,18 @@ describe('editor', () => {
     await openLinks();
     await pressButton(/^WorldCat,/);
     await fillField('Name', 'Libraries');
+    await pressButton('Save');
+    await expectListedNames(['Open Library', 'Libraries']);
+  });
+
+  it('saves an edit of a link that another device purged while the form was open', async () => {
+    const { database } = await openLinks();
+    await pressButton(/^WorldCat,/);
+    await fillField('Name', 'Libraries');
+    const [, link] = await listResearchLinks(database);
+    await database.runTransaction((transaction) =>
+      editRecord(transaction, 'researchLink', link.id, { deleted: true, purged: true }),
+    );
     await pressButton('Save');
     await expectListedNames(['Open Library', 'Libraries']);
   });
