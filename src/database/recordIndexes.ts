@@ -5,46 +5,49 @@ import { normalizeSearchText } from '@/domain/searchText';
 import type { Transaction } from './Database';
 import { insertRows, JSON_LIST, type SqlRow } from './sql';
 
-type IndexedRecord = Book | Annotation;
-export type IndexedType = IndexedRecord['type'];
+/** The record types that have labels and embeddings. */
+export type IndexedType = (Book | Annotation)['type'];
 
-export interface StoredRecord<Item = LibraryRecord> {
+export interface StoredRecord {
   rowId: number;
-  record: Item;
+  record: LibraryRecord;
 }
 
-export const SEARCH_TABLE_NAMES: Record<IndexedType, string> = {
+export const SEARCH_TABLE_NAMES: Record<Exclude<RecordType, 'researchLink'>, string> = {
   book: 'booksSearch',
   note: 'notesSearch',
   quote: 'quotesSearch',
+  crossRef: 'crossRefsSearch',
 };
 
-export function isIndexedType(type: RecordType): type is IndexedType {
-  return type in SEARCH_TABLE_NAMES;
-}
-
-function isSearchable(entry: StoredRecord): entry is StoredRecord<IndexedRecord> {
-  return !entry.record.deleted && isIndexedType(entry.record.type);
-}
-
-function createSearchRow({ rowId, record }: StoredRecord<IndexedRecord>): SqlRow {
-  if (record.type === 'book') {
-    return {
-      rowid: rowId,
-      primaryText: normalizeSearchText(record.title),
-      secondaryText: normalizeSearchText([...record.authors, record.isbn13 ?? ''].join(' ')),
-      labelText: normalizeSearchText([...record.tags, ...record.themes].join(' ')),
-    };
+function createSearchColumns(record: LibraryRecord): SqlRow | null {
+  switch (record.type) {
+    case 'book':
+      return {
+        primaryText: normalizeSearchText(record.title),
+        secondaryText: normalizeSearchText([...record.authors, record.isbn13 ?? ''].join(' ')),
+        labelText: normalizeSearchText([...record.tags, ...record.themes].join(' ')),
+      };
+    case 'note':
+    case 'quote':
+      return {
+        primaryText: normalizeSearchText(record.text),
+        secondaryText: record.type === 'quote' ? normalizeSearchText(record.comment ?? '') : '',
+        labelText: normalizeSearchText(record.tags.join(' ')),
+      };
+    case 'crossRef':
+      return record.comment === null ? null : { primaryText: normalizeSearchText(record.comment) };
+    case 'researchLink':
+      return null;
   }
-  return {
-    rowid: rowId,
-    primaryText: normalizeSearchText(record.text),
-    secondaryText: record.type === 'quote' ? normalizeSearchText(record.comment ?? '') : '',
-    labelText: normalizeSearchText(record.tags.join(' ')),
-  };
 }
 
-function createLabelRows({ rowId, record }: StoredRecord<IndexedRecord>): SqlRow[] {
+function createSearchRows({ rowId, record }: StoredRecord): SqlRow[] {
+  const columns = createSearchColumns(record);
+  return columns ? [{ rowid: rowId, ...columns }] : [];
+}
+
+function createLabelRows({ rowId, record }: StoredRecord): SqlRow[] {
   const createRows = (kind: LabelKind, names: string[]): SqlRow[] =>
     normalizeLabels(names).map((name) => ({
       recordType: record.type,
@@ -53,16 +56,18 @@ function createLabelRows({ rowId, record }: StoredRecord<IndexedRecord>): SqlRow
       key: createLabelKey(name),
       name,
     }));
-  const themes = record.type === 'book' ? record.themes : [];
-  return [...createRows('tag', record.tags), ...createRows('theme', themes)];
+  const tags = 'tags' in record ? record.tags : [];
+  const themes = 'themes' in record ? record.themes : [];
+  return [...createRows('tag', tags), ...createRows('theme', themes)];
 }
 
 /** Replaces the search and label entries of `storedRecords`. A tombstone has none. */
 export async function updateRecordIndexes(
   transaction: Transaction,
-  type: IndexedType,
+  type: RecordType,
   storedRecords: readonly StoredRecord[],
 ): Promise<void> {
+  if (type === 'researchLink') return;
   const searchTable = SEARCH_TABLE_NAMES[type];
   const rowIds = JSON.stringify(storedRecords.map(({ rowId }) => rowId));
   await transaction.run(`DELETE FROM ${searchTable} WHERE rowid IN ${JSON_LIST}`, [rowIds]);
@@ -71,11 +76,11 @@ export async function updateRecordIndexes(
     rowIds,
   ]);
 
-  const searchableRecords = storedRecords.filter(isSearchable);
+  const liveRecords = storedRecords.filter(({ record }) => !record.deleted);
   await insertRows(
     transaction,
     `INSERT INTO ${searchTable}`,
-    searchableRecords.map(createSearchRow),
+    liveRecords.flatMap(createSearchRows),
   );
-  await insertRows(transaction, 'INSERT INTO labels', searchableRecords.flatMap(createLabelRows));
+  await insertRows(transaction, 'INSERT INTO labels', liveRecords.flatMap(createLabelRows));
 }

@@ -8,10 +8,9 @@ import type {
 } from '@/domain/records';
 import { createNextVersion, type WriteOrigin } from '@/domain/versions';
 
-import { updateCrossRefSearchIndex } from './crossRefSearchIndex';
 import type { Transaction } from './Database';
 import { getRecord } from './readRecords';
-import { isIndexedType, updateRecordIndexes, type StoredRecord } from './recordIndexes';
+import { updateRecordIndexes, type StoredRecord } from './recordIndexes';
 import { convertRecordToRow, TABLE_NAMES } from './recordRows';
 import { insertRows, JSON_LIST } from './sql';
 
@@ -114,8 +113,7 @@ export async function storeRecords(
 ): Promise<void> {
   for (const [type, batch] of splitIntoBatches(records)) {
     const storedRecords = await upsertRows(transaction, type, batch);
-    if (isIndexedType(type)) await updateRecordIndexes(transaction, type, storedRecords);
-    if (type === 'crossRef') await updateCrossRefSearchIndex(transaction, storedRecords);
+    await updateRecordIndexes(transaction, type, storedRecords);
     transaction.markChanged('library');
 
     if (isPending) {
