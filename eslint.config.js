@@ -34,7 +34,7 @@ const ALLOWED_IMPORTS = {
   platform: ['domain', 'services'],
   database: ['domain', 'services'],
   stores: ['domain', 'services'],
-  themes: ['domain', 'stores'],
+  themes: ['domain', 'services', 'stores'],
   hooks: ['domain', 'services', 'database', 'stores'],
   components: ['domain', 'services', 'stores', 'themes', 'hooks'],
   features: LAYERS.filter((layer) => layer !== 'platform'),

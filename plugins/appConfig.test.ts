@@ -50,3 +50,17 @@ it('has the endleaf scheme on Android', () => {
     }),
   );
 });
+
+it('declares only the camera, network and vibration permissions on Android', () => {
+  const names = android.manifest.manifest['uses-permission']
+    .filter((permission) => permission.$['tools:node'] !== 'remove')
+    .map((permission) => permission.$['android:name'].replace('android.permission.', ''));
+
+  expect(names.sort()).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
+});
+
+it('has usage descriptions for only the camera and photos on iOS', () => {
+  const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+  expect(keys.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+});

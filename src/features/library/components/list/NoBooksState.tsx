@@ -6,11 +6,14 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useLayout } from '@/themes/layout';
 
 export function NoBooksState(): ReactElement {
   const navigation = useAppNavigation();
+  const { isLargeText, isNarrow } = useLayout();
   return (
     <EmptyState
+      isCompact={isNarrow || isLargeText}
       illustration="shelf"
       title="No books yet"
       message="Add a book, then keep the notes and quotes you want to remember."
