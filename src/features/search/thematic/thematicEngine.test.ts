@@ -4,8 +4,7 @@ import { buildNote } from '@test/builders';
 import { createSeededDatabase, seedRecords } from '@test/fakes/inMemoryDatabase';
 import { nodeEmbeddingModel } from '@test/fakes/nodeEmbeddingModel';
 
-import { EMBEDDING_BATCH_SIZE } from './embedQueuedBatch';
-import { createThematicEngine, type ThematicStatus } from './thematicEngine';
+import { createThematicEngine, EMBEDDING_BATCH_SIZE, type ThematicStatus } from './thematicEngine';
 
 const MODEL_ERROR = new Error('Out of memory');
 

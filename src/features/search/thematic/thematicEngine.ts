@@ -35,8 +35,11 @@ export interface ThematicEngine {
   loadIndex(): Promise<LibraryIndex>;
 }
 
+export const EMBEDDING_BATCH_SIZE = 250;
+/** A search first embeds this many of the latest saves. */
+const RECENT_SAVE_COUNT = 25;
 /** During a long run, results on screen are refreshed after this many batches. */
-const BATCHES_PER_REVISION = 100;
+const BATCHES_PER_REVISION = 20;
 
 export function createThematicEngine(
   database: Database,
@@ -73,7 +76,9 @@ export function createThematicEngine(
   async function embedAllBatches(): Promise<void> {
     let embeddedCount = 0;
     for (let batchNumber = 1; canIndex(); batchNumber++) {
-      embeddedCount += await batchMutex.runExclusive(() => embedQueuedBatch(database, model));
+      embeddedCount += await batchMutex.runExclusive(() =>
+        embedQueuedBatch(database, model, EMBEDDING_BATCH_SIZE),
+      );
       const queuedCount = await countQueuedTexts(database);
       if (queuedCount === 0) break;
       status.setState({ progress: { embeddedCount, totalCount: embeddedCount + queuedCount } });
@@ -115,7 +120,7 @@ export function createThematicEngine(
 
     loadIndex: () =>
       batchMutex.runExclusive(async () => {
-        await embedQueuedBatch(database, model);
+        await embedQueuedBatch(database, model, RECENT_SAVE_COUNT);
         await index.loadChanges();
         return index;
       }),
