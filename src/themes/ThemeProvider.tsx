@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { useServices } from '@/services/useServices';
 import { appearanceStore } from '@/stores/appearanceStore';
 import { usePersistedStore } from '@/stores/persistedStore';
 
@@ -10,12 +11,22 @@ import { LayoutProvider } from './layout';
 import { DARK_THEME, LIGHT_THEME } from './theme';
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { nativeAppearance } = useServices();
   const [{ appearance, textScale }] = usePersistedStore(appearanceStore);
   const systemAppearance = useColorScheme();
   const isDark = (appearance === 'system' ? systemAppearance : appearance) === 'dark';
+  const theme = isDark ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => {
+    nativeAppearance.setColorScheme(appearance);
+  }, [nativeAppearance, appearance]);
+
+  useEffect(() => {
+    nativeAppearance.setWindowColor(theme.colors.background);
+  }, [nativeAppearance, theme]);
 
   return (
-    <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
+    <PaperProvider theme={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <LayoutProvider textScale={textScale}>{children}</LayoutProvider>
     </PaperProvider>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
+  Platform,
   StyleSheet,
   View,
   type LayoutRectangle,
@@ -29,6 +30,11 @@ interface SlidingTabsProps<Value extends string, Option> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** iOS has no trait for the tab role, so VoiceOver reads this after the label. */
+function describeTabPosition(index: number, tabCount: number): string | undefined {
+  return Platform.OS === 'ios' ? `tab, ${index + 1} of ${tabCount}` : undefined;
+}
+
 /** A row of tabs with an indicator that slides behind the selected one. Callers supply the look. */
 export function SlidingTabs<Value extends string, Option extends TabOption<Value>>({
   options,
@@ -56,12 +62,13 @@ export function SlidingTabs<Value extends string, Option extends TabOption<Value
   return (
     <View role="tablist" style={[styles.row, style]}>
       {selectedFrame && <Indicator frame={selectedFrame} style={indicatorStyle} />}
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Touchable
           key={option.value}
           role="tab"
           label={option.label}
           aria-selected={option.value === value}
+          aria-valuetext={describeTabPosition(index, options.length)}
           disabled={option.disabled}
           onPress={() => selectTab(option.value)}
           onLayout={(event) => storeFrame(option.value, event.nativeEvent.layout)}

@@ -1,10 +1,16 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
+import { applyOpacity } from '@/themes/colors';
 import { useLayout } from '@/themes/layout';
 import { createThemedStyles, useTheme } from '@/themes/theme';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/themes/tokens';
 import { resolveTypography } from '@/themes/typography';
+
+import { useAutoFocus } from './useAutoFocus';
+
+// iOS derives the caret and a translucent highlight from selectionColor; Android paints it as given.
+const SELECTION_OPACITY = Platform.OS === 'ios' ? 1 : 0.3;
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'multiline'> {
   label: string;
@@ -22,6 +28,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'multiline
 /** A themed text input whose border shows focus and errors. */
 export function InputBox({
   label,
+  ref,
+  autoFocus = false,
   variant = 'body',
   minHeight,
   hasError = false,
@@ -35,6 +43,7 @@ export function InputBox({
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const autoFocusProps = useAutoFocus(autoFocus, ref);
   const typography = resolveTypography(variant, useLayout().textScale);
   const isMultiline = minHeight !== undefined;
   // On iOS a line height moves the text of a single-line input off its vertical centre.
@@ -46,11 +55,14 @@ export function InputBox({
       <View style={styles.row}>
         {leading}
         <TextInput
+          {...autoFocusProps}
           aria-label={label}
           multiline={isMultiline}
           maxFontSizeMultiplier={typography.maxFontSizeMultiplier}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.accent}
+          selectionColor={applyOpacity(colors.accent, SELECTION_OPACITY)}
+          selectionHandleColor={colors.accent}
           keyboardAppearance={dark ? 'dark' : 'light'}
           onFocus={(event) => {
             setIsFocused(true);

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLayout } from '@/themes/layout';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/themes/tokens';
 
@@ -20,7 +21,7 @@ export interface ScreenHeaderProps {
   kind?: 'tab' | 'detail' | 'form';
   /** Icon buttons at the trailing edge. */
   actions?: ReactNode;
-  /** Replaces going back, for a screen with steps. */
+  /** Replaces going back, by the header's button or Android Back, for a screen with steps. */
   onBack?: () => void;
 }
 
@@ -33,6 +34,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { gutter, isNarrow } = useLayout();
+  useAndroidBack(onBack !== undefined, () => onBack?.());
   const isTab = kind === 'tab';
   const tabTitleVariant = isNarrow ? 'title' : 'display';
   const spacingStyle = {

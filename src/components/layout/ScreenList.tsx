@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/themes/tokens';
 
-import { useContentPadding } from './useContentPadding';
+import { useListPadding } from './useContentPadding';
 
 // By default FlashList holds the visible rows still, which hides a row added at the top.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
@@ -19,7 +19,7 @@ export function ScreenList<Item>(
 ): ReactElement {
   return (
     <FlashList
-      contentContainerStyle={useContentPadding()}
+      contentContainerStyle={useListPadding()}
       ItemSeparatorComponent={ItemGap}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/themes/layout';
@@ -28,5 +29,15 @@ export function useContentPadding(): ContentPadding {
     paddingHorizontal: useLayout().gutter,
     paddingTop: SPACING.sm,
     paddingBottom: coveredHeights[use(BottomBarContext)] + SPACING.xl,
+  };
+}
+
+/** useContentPadding for a list under a search field: its last row also clears the keyboard. */
+export function useListPadding(): ContentPadding {
+  const padding = useContentPadding();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return {
+    ...padding,
+    paddingBottom: Math.max(padding.paddingBottom, keyboardHeight + SPACING.xl),
   };
 }

@@ -9,6 +9,7 @@ import { ButtonRow } from '../controls/ButtonRow';
 import { Icon, type IconSource } from '../Icon';
 import { Text } from '../Text';
 import { Overlay, type OverlayProps } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { useActionAfterClose } from './useActionAfterClose';
 
 interface ConfirmDialogProps extends Omit<OverlayProps, 'onClosed'> {
@@ -45,9 +46,7 @@ export function ConfirmDialog({
       <View style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <Icon source={icon} size={32} color="accent" />
-          <Text role="heading" variant="title" align="center">
-            {title}
-          </Text>
+          <OverlayTitle align="center">{title}</OverlayTitle>
           <Text color="onSurfaceVariant" align="center">
             {message}
           </Text>

@@ -9,7 +9,9 @@ import { useLayout } from '@/themes/layout';
 import { createThemedStyles } from '@/themes/theme';
 import { SPACING } from '@/themes/tokens';
 
-const TRANSITION_MS = 220;
+import { CanTakeFocusContext } from './CanTakeFocusContext';
+
+export const TRANSITION_MS = 220;
 
 export interface OverlayProps {
   isOpen: boolean;
@@ -29,7 +31,10 @@ interface OverlayFrameProps extends OverlayProps {
   children: ReactNode;
 }
 
-/** A native modal with a scrim. The platform moves screen-reader focus into it and back. */
+/**
+ * A native modal with a scrim. The platform confines the screen reader to it, and afterwards
+ * returns the focus to the element that had it.
+ */
 export function Overlay({
   isOpen,
   onClose,
@@ -45,17 +50,19 @@ export function Overlay({
   // Stays true through the exit transition.
   const [isPresented, setIsPresented] = useState(isOpen);
   if (isOpen && !isPresented) setIsPresented(true);
+  const [canTakeFocus, setCanTakeFocus] = useState(false);
 
-  const dismissModal = useEffectEvent(() => {
-    setIsPresented(false);
+  const finishTransition = useEffectEvent(() => {
+    setIsPresented(isOpen);
+    setCanTakeFocus(isOpen);
     // Android's Modal has no onDismiss event.
-    if (Platform.OS === 'android') onClosed?.();
+    if (!isOpen && Platform.OS === 'android') onClosed?.();
   });
 
   useEffect(() => {
     progress.set(withTiming(isOpen ? 1 : 0, { duration: TRANSITION_MS }));
-    if (isOpen || !isPresented) return undefined;
-    const timeoutId = setTimeout(() => dismissModal(), TRANSITION_MS);
+    if (!isPresented) return undefined;
+    const timeoutId = setTimeout(() => finishTransition(), TRANSITION_MS);
     return () => clearTimeout(timeoutId);
   }, [isOpen, isPresented, progress]);
 
@@ -97,7 +104,7 @@ export function Overlay({
             pointerEvents={isOpen ? 'box-none' : 'none'}
             style={[styles.content, positionStyle, transitionStyle]}
           >
-            {children}
+            <CanTakeFocusContext value={canTakeFocus}>{children}</CanTakeFocusContext>
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

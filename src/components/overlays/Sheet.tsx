@@ -8,10 +8,10 @@ import { MAX_CONTENT_WIDTH } from '@/themes/layout';
 import { createThemedStyles } from '@/themes/theme';
 import { RADII, SPACING } from '@/themes/tokens';
 
+import { Overlay, type OverlayProps } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Touchable } from '../controls/Touchable';
 import { useBottomInset } from '../layout/useContentPadding';
-import { Text } from '../Text';
-import { Overlay, type OverlayProps } from './Overlay';
 
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 800;
@@ -69,9 +69,9 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
           >
             <View style={styles.handle} />
           </Touchable>
-          <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+          <OverlayTitle numberOfLines={2} style={styles.title}>
             {title}
-          </Text>
+          </OverlayTitle>
         </View>
       </GestureDetector>
       <ScrollView
