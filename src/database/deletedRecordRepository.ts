@@ -96,6 +96,18 @@ export function listMergedBooks(reader: SqlReader): Promise<Book[]> {
   return selectRecords(reader, 'book', 'WHERE deleted = 1 AND mergedIntoId IS NOT NULL');
 }
 
+/** Lists the books that Undo import removed and that still have a live note or quote. */
+export function listUndoneBooksInUse(reader: SqlReader): Promise<Book[]> {
+  const hasLiveRow = (table: string): string =>
+    `EXISTS (SELECT 1 FROM ${table} WHERE bookId = books.id AND ${table}.deleted = 0)`;
+  return selectRecords(
+    reader,
+    'book',
+    `WHERE deleted = 1 AND purged = 0 AND deletionReason = 'importUndo'
+       AND (${hasLiveRow('notes')} OR ${hasLiveRow('quotes')})`,
+  );
+}
+
 /** Unlike a BookSummary, this is available for a deleted book. */
 export async function getCoverPath(reader: SqlReader, bookId: string): Promise<string | null> {
   const [row] = await reader.query<{ coverPath: string | null }>(

@@ -3,7 +3,7 @@ import type { Database } from '@/database/Database';
 import type { RecordKey } from '@/database/deletedRecordRepository';
 import { countPendingChanges } from '@/database/pendingChangeRepository';
 import { getRecord, scanRecords } from '@/database/readRecords';
-import { editRecord } from '@/database/writeRecords';
+import { editRecord, saveRecords } from '@/database/writeRecords';
 import { computeContentHash } from '@/domain/contentHash';
 import {
   RECORD_TYPES,
@@ -56,6 +56,13 @@ export class TestDevice {
 
   saveRecords(...records: RecordContent[]) {
     return seedRecords(this.database, records);
+  }
+
+  /** Writes as an import, Undo import or a lookup does. */
+  saveAutomatically(...records: RecordContent[]) {
+    return this.database.runTransaction((transaction) =>
+      saveRecords(transaction, records, 'automatic'),
+    );
   }
 
   editRecord<Type extends RecordType>(key: TypedKey<Type>, changes: Partial<RecordOfType<Type>>) {

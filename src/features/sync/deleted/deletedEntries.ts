@@ -13,6 +13,8 @@ import type { SqlReader } from '@/services/SqlDatabase';
 export interface BookEntry {
   kind: 'book';
   record: Book;
+  /** For a conflict copy, the book as it is now. */
+  currentBook: Book | null;
   coverPath: string | null;
   noteCount: number;
   quoteCount: number;
@@ -41,10 +43,15 @@ async function createEntry(reader: SqlReader, record: LibraryRecord): Promise<De
   if (record.type !== 'book') {
     return { kind: 'text', record, books: await getRecords(reader, 'book', listBookIds(record)) };
   }
+  const currentBook =
+    record.mergedIntoId === null ? null : await getRecord(reader, 'book', record.mergedIntoId);
+  // No cover is fetched for a conflict copy, so it shows that of its book unless it has its own.
+  const coverOwner = currentBook && record.coverSource === 'auto' ? currentBook : record;
   return {
     kind: 'book',
     record,
-    coverPath: await getCoverPath(reader, record.id),
+    currentBook,
+    coverPath: await getCoverPath(reader, coverOwner.id),
     noteCount: await countDeletedWithBook(reader, 'note', record.id),
     quoteCount: await countDeletedWithBook(reader, 'quote', record.id),
   };

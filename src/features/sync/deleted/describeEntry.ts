@@ -1,10 +1,13 @@
+import { mergeBookFields } from '@/domain/bookMerge';
 import {
   formatAuthors,
   formatBookTitle,
   formatCount,
   formatDate,
   formatList,
+  formatYear,
   joinDetails,
+  STATUS_NAMES,
 } from '@/domain/formatting';
 import { formatLocation } from '@/domain/locations';
 import type { DeletionReason, LibraryRecord } from '@/domain/records';
@@ -50,6 +53,34 @@ function formatContents({ noteCount, quoteCount }: BookEntry): string {
   return formatList([...notes, ...quotes]);
 }
 
+function listBookDetails(book: Book): string[] {
+  const details = [
+    formatAuthors(book.authors),
+    STATUS_NAMES[book.status],
+    book.rating !== null && formatCount(book.rating, 'star'),
+    book.finishedAt !== null && `Finished ${formatDate(book.finishedAt)}`,
+    book.publisher,
+    book.year !== null && formatYear(book.year),
+    book.pages !== null && formatCount(book.pages, 'page'),
+    book.isbn13 !== null && `ISBN ${book.isbn13}`,
+    ...book.tags,
+    ...book.themes,
+  ];
+  return details.filter((detail) => typeof detail === 'string');
+}
+
+/** Names only what restoring `copy` would change on `currentBook`. */
+function formatDisplacedDetails(copy: Book, currentBook: Book | null): string {
+  if (!currentBook) return joinDetails(listBookDetails(copy));
+  const restoredBook = mergeBookFields(copy, currentBook);
+  const currentDetails = listBookDetails(currentBook);
+  return joinDetails([
+    restoredBook.title !== currentBook.title && 'This title',
+    restoredBook.coverUri !== currentBook.coverUri && copy.coverSource === 'user' && 'This cover',
+    ...listBookDetails(restoredBook).filter((detail) => !currentDetails.includes(detail)),
+  ]);
+}
+
 function describeBookEntry(entry: BookEntry): EntryDescription {
   const { record: book } = entry;
   const text = formatBookTitle(book);
@@ -71,8 +102,9 @@ function describeBookEntry(entry: BookEntry): EntryDescription {
       noun: 'Book details',
       reason: formatReason(book),
       text,
-      details: joinDetails([authors, book.publisher, [...book.tags, ...book.themes].join(', ')]),
-      restoreHint: 'Restoring puts this title, authors, tags and themes back on the book.',
+      details: formatDisplacedDetails(book, entry.currentBook),
+      restoreHint:
+        'Restoring puts these details back on the book. Any that they replace are kept here.',
       purgeSubject: 'These details',
     };
   }
@@ -93,9 +125,7 @@ function formatTextRestoreHint({ record, books }: TextEntry): string | null {
   if (books.some((book) => book.deleted && book.mergedIntoId === null)) {
     return 'Restoring also brings back its book.';
   }
-  return record.deletionReason === 'conflict'
-    ? 'This was changed on two devices. Restoring keeps both versions.'
-    : null;
+  return record.deletionReason === 'conflict' ? 'Restoring keeps both versions.' : null;
 }
 
 function getEntryText({ record }: TextEntry): string {

@@ -11,14 +11,13 @@ import {
 } from '@/database/deletedRecordRepository';
 import { getRecord } from '@/database/readRecords';
 import { createRecordKeys, saveRecords } from '@/database/writeRecords';
-import { createMergeResolver } from '@/domain/bookMerge';
+import { createMergeResolver, mergeBookFields } from '@/domain/bookMerge';
 import { computeContentHash } from '@/domain/contentHash';
-import { normalizeLabels } from '@/domain/labels';
 import { createBookContent, createNoteContent, markRestored } from '@/domain/recordContent';
 import type { Book, CrossRef } from '@/domain/records';
 
 import { createPurgedTombstone } from './purgeEntries';
-import { createConflictCopy, hasDisplacedText } from '../engine/conflicts';
+import { createConflictCopy, hasDisplacedContent } from '../engine/conflicts';
 
 export const RECOVERY_BOOK_TITLE = 'Recovered notes';
 
@@ -67,15 +66,13 @@ async function restoreBookDetails(transaction: Transaction, copy: Book): Promise
   const book = await getRecord(transaction, 'book', bookId);
   if (!book) throw new Error(`book with id ${bookId} does not exist`);
 
-  const restoredBook: Book = {
-    ...book,
-    title: copy.title || book.title,
-    authors: copy.authors.length > 0 ? copy.authors : book.authors,
-    publisher: copy.publisher ?? book.publisher,
-    tags: normalizeLabels([...book.tags, ...copy.tags]),
-    themes: normalizeLabels([...book.themes, ...copy.themes]),
-  };
-  const newCopies = hasDisplacedText(book, restoredBook) ? [createConflictCopy(book)] : [];
+  const restoredBook = markRestored({
+    ...mergeBookFields(copy, book),
+    id: book.id,
+    importJobId: book.importJobId,
+    mergedIntoId: null,
+  });
+  const newCopies = hasDisplacedContent(book, restoredBook) ? [createConflictCopy(book)] : [];
   await saveRecords(
     transaction,
     [restoredBook, createPurgedTombstone(copy), ...newCopies],

@@ -1,14 +1,16 @@
 import { queueCompaction } from '@/database/cleanupRepository';
 import type { Transaction } from '@/database/Database';
 import { getRecords } from '@/database/readRecords';
-import { storeRecords } from '@/database/writeRecords';
+import { saveRecords, storeRecords } from '@/database/writeRecords';
+import { mergeBookFields } from '@/domain/bookMerge';
 import { groupByKey } from '@/domain/collections';
-import type { LibraryRecord, RecordType } from '@/domain/records';
+import type { Book, LibraryRecord, RecordType } from '@/domain/records';
+import { isEditedByReader } from '@/features/import/recordStates';
 
 import {
   createConflictCopy,
-  hasDisplacedText,
-  isConcurrentEdit,
+  hasDisplacedContent,
+  isConcurrentVersion,
   isLaterVersion,
   mergeVersionVectors,
 } from './conflicts';
@@ -28,15 +30,16 @@ async function getStoredVersionsById(
   return new Map(storedRecords.map((record) => [record.id, record]));
 }
 
-/** Keeps concurrent text as a conflict copy, and has purged text removed from the cloud. */
-async function handleDisplacedText(
+/**
+ * Keeps concurrent edits as conflict copies, and has purged text removed from the cloud. An
+ * unedited import gets no copy, which would bring back text that the reader corrected or purged.
+ */
+async function storeConflictCopies(
   transaction: Transaction,
   type: RecordType,
   pairs: readonly VersionPair[],
 ): Promise<void> {
-  const displacements = pairs
-    .filter(({ winner, loser }) => hasDisplacedText(loser, winner))
-    .map((pair) => ({ ...pair, copy: createConflictCopy(pair.loser) }));
+  const displacements = pairs.map((pair) => ({ ...pair, copy: createConflictCopy(pair.loser) }));
   const storedCopies = await getStoredVersionsById(
     transaction,
     type,
@@ -44,10 +47,9 @@ async function handleDisplacedText(
   );
 
   const newCopies = displacements
-    .filter(
-      ({ winner, loser, copy }) => isConcurrentEdit(loser, winner) && !storedCopies.has(copy.id),
-    )
-    .map(({ copy }) => copy);
+    .filter(({ winner, loser }) => isEditedByReader(loser) && isConcurrentVersion(loser, winner))
+    .map(({ copy }) => copy)
+    .filter((copy) => !storedCopies.has(copy.id));
   // The copies are pending, because another device may never see the losing version.
   await storeRecords(transaction, newCopies, { isPending: true });
 
@@ -56,6 +58,29 @@ async function handleDisplacedText(
   ) {
     await queueCompaction(transaction);
   }
+}
+
+function isUneditedBook(record: LibraryRecord | undefined): record is Book {
+  return record?.type === 'book' && !record.deleted && !isEditedByReader(record);
+}
+
+/** Two devices can import one book from different files, each of which has details of its own. */
+async function combineImportedBooks(
+  transaction: Transaction,
+  pairs: readonly VersionPair[],
+): Promise<void> {
+  const losers = pairs
+    .filter(({ winner, loser }) => isConcurrentVersion(loser, winner))
+    .map(({ loser }) => loser)
+    .filter(isUneditedBook);
+  const winnersById = await getStoredVersionsById(transaction, 'book', losers);
+  const combinedBooks = losers.flatMap((loser) => {
+    const winner = winnersById.get(loser.id);
+    if (!isUneditedBook(winner)) return [];
+    const combinedBook = mergeBookFields(winner, loser);
+    return hasDisplacedContent(combinedBook, winner) ? [combinedBook] : [];
+  });
+  await saveRecords(transaction, combinedBooks, 'automatic');
 }
 
 /**
@@ -71,7 +96,7 @@ export async function applyRemoteRecords(
   for (const [type, group] of groupByKey(remoteRecords, (record) => record.type)) {
     const storedById = await getStoredVersionsById(transaction, type, group);
     const changedById = new Map<string, LibraryRecord>();
-    const pairs: VersionPair[] = [];
+    const displacements: VersionPair[] = [];
 
     for (const remote of group) {
       const local = changedById.get(remote.id) ?? storedById.get(remote.id);
@@ -84,10 +109,12 @@ export async function applyRemoteRecords(
       if (winner === remote || versionVector !== local.versionVector) {
         changedById.set(remote.id, { ...winner, versionVector });
       }
-      pairs.push({ winner, loser });
+      if (hasDisplacedContent(loser, winner)) displacements.push({ winner, loser });
     }
 
     await storeRecords(transaction, [...changedById.values()], { isPending });
-    await handleDisplacedText(transaction, type, pairs);
+    if (displacements.length === 0) continue;
+    await storeConflictCopies(transaction, type, displacements);
+    await combineImportedBooks(transaction, displacements);
   }
 }

@@ -1,8 +1,10 @@
-import { saveRecords } from '@/database/writeRecords';
+import { createUserCoverPath } from '@/domain/coverPaths';
+import type { Book } from '@/domain/records';
 import { buildBook, buildNote, buildQuote } from '@test/builders';
-import { createSyncedAccount, createTestAccount, type TestDevice } from '@test/sync/TestDevice';
+import { createSyncedAccount, START_TIME, type TestDevice } from '@test/sync/TestDevice';
 
 import { isLaterVersion } from './conflicts';
+import { runLocalCleanup } from '../deleted/runLocalCleanup';
 
 const book = buildBook({ id: 'book-a' });
 const duplicate = buildBook({ id: 'book-b' });
@@ -83,19 +85,46 @@ it('keeps an edit that loses to a purge on another device', async () => {
   expect(await tablet.listDeletedTexts()).toEqual(['Written offline']);
 });
 
-it('does not revive a purged quote when another device imports the same file', async () => {
-  const { phone, tablet, syncDevices } = await createTestAccount();
-  for (const { database } of [phone, tablet]) {
-    await database.runTransaction((transaction) =>
-      saveRecords(transaction, [book, quote], 'automatic'),
-    );
-  }
-  await phone.deleteRecord(quote);
-  await phone.purgeEntry(quote);
+describe('different fields of one book', () => {
+  it.each<Partial<Book>>([
+    { status: 'abandoned' },
+    { rating: 5 },
+    { finishedAt: START_TIME },
+    { year: 1987 },
+    { pages: 312 },
+    { isbn13: '9780000009135' },
+  ])('keeps a losing %j as a conflict copy', async (changes) => {
+    const { phone, tablet, syncDevices } = await createSyncedAccount(book);
+    await phone.editRecord(book, changes);
+    await tablet.editRecord(book, { tags: ['travel'] });
 
-  await syncDevices();
+    await syncDevices();
 
-  expect(JSON.stringify(await tablet.listRecords())).not.toContain('Original');
+    expect(await tablet.listDeletedRecords()).toMatchObject([changes]);
+  });
+
+  it('keeps the file of a losing cover photo', async () => {
+    const { phone, tablet, syncDevices } = await createSyncedAccount(book);
+    const path = createUserCoverPath('0'.repeat(32));
+    await phone.fileSystem.writeFile(path, new Uint8Array(1));
+    await phone.editRecord(book, { coverSource: 'user', coverUri: path });
+    await tablet.editRecord(book, { rating: 4 });
+
+    await syncDevices();
+    await runLocalCleanup(phone.database, phone.fileSystem);
+
+    expect(await phone.fileSystem.hasFile(path)).toBe(true);
+  });
+
+  it('makes no copy of a losing cover URL from a lookup', async () => {
+    const { phone, tablet, syncDevices } = await createSyncedAccount(book);
+    await phone.saveAutomatically({ ...book, coverUri: 'https://covers.example/1.jpg' });
+    await tablet.editRecord(book, { status: 'read' });
+
+    await syncDevices();
+
+    expect(await phone.listDeletedRecords()).toEqual([]);
+  });
 });
 
 it('moves a note to the book that another device merged its book into', async () => {

@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { computeContentHash } from '@/domain/contentHash';
 import { markDeleted } from '@/domain/recordContent';
-import type { LibraryRecord, RecordVersion } from '@/domain/records';
+import type { Book, LibraryRecord, RecordVersion } from '@/domain/records';
 
 type VersionVector = RecordVersion['versionVector'];
 
@@ -35,20 +35,34 @@ function listReaderTexts(record: LibraryRecord): (string | null)[] {
   }
 }
 
-/** True when `loser` has text that `winner` lacks. */
-export function hasDisplacedText(loser: LibraryRecord, winner: LibraryRecord): boolean {
-  const keptTexts = listReaderTexts(winner);
+/** True when `loser` has text that none of `winners` has. */
+export function hasDisplacedText(loser: LibraryRecord, ...winners: LibraryRecord[]): boolean {
+  const keptTexts = winners.flatMap(listReaderTexts);
   return listReaderTexts(loser).some((text) => text && !keptTexts.includes(text));
 }
 
-/**
- * True when `winner` was written without knowledge of `loser`. An unedited import (updatedAt 1)
- * does not count: its id derives from its text, so `winner` started from the same text.
- */
-export function isConcurrentEdit(loser: RecordVersion, winner: RecordVersion): boolean {
+/** A value is null unless a reader set it: a book starts as "want", and lookups fetch covers. */
+function listBookValues(book: Book): (string | number | null)[] {
+  const status = book.status === 'want' || book.status === 'pendingLookup' ? null : book.status;
+  const userCoverPath = book.coverSource === 'user' ? book.coverUri : null;
+  return [status, book.rating, book.finishedAt, book.isbn13, book.year, book.pages, userCoverPath];
+}
+
+/** Extends hasDisplacedText to the other details of a book, such as its rating and cover. */
+export function hasDisplacedContent(loser: LibraryRecord, winner: LibraryRecord): boolean {
+  if (hasDisplacedText(loser, winner)) return true;
+  if (loser.type !== 'book' || winner.type !== 'book') return false;
+  const keptValues = listBookValues(winner);
+  return listBookValues(loser).some(
+    (value, index) => value !== null && value !== keptValues[index],
+  );
+}
+
+/** True when `winner` was written without knowledge of `loser`. */
+export function isConcurrentVersion(loser: RecordVersion, winner: RecordVersion): boolean {
   const getWriteCount = ({ versionVector }: RecordVersion): number =>
     versionVector[loser.updatedBy] ?? 0;
-  return loser.updatedAt > 1 && getWriteCount(loser) > getWriteCount(winner);
+  return getWriteCount(loser) > getWriteCount(winner);
 }
 
 /** Depends on `loser` alone, so every device that sees the conflict makes the same tombstone. */

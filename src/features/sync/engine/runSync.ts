@@ -11,6 +11,7 @@ import { pullNewFiles, requeueMissingFiles } from './pull';
 import { pushPendingChanges } from './push';
 import { hasSpace } from './quota';
 import { startRun, type SyncContext, type SyncRun } from './SyncContext';
+import { restoreUndoneBooksInUse } from './undoneImports';
 
 export interface SyncResult {
   /** Files that are damaged or not downloaded yet. The next run tries them again. */
@@ -38,6 +39,7 @@ export async function runSync(context: SyncContext): Promise<SyncResult> {
 
   const unreadFileCount = await pullNewFiles(run);
   await run.database.runTransaction(followMerges);
+  await run.database.runTransaction(restoreUndoneBooksInUse);
   await pullCovers(run);
   await requeueMissingFiles(run);
 
