@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 
-import type { Book, BookStatus } from './records';
+import { RECORD_TYPES, type Book, type BookStatus, type RecordType } from './records';
 
 export const STATUS_NAMES: Record<BookStatus, string> = {
   want: 'Want to read',
@@ -9,6 +9,14 @@ export const STATUS_NAMES: Record<BookStatus, string> = {
   read: 'Read',
   abandoned: 'Abandoned',
   pendingLookup: 'Pending lookup',
+};
+
+const RECORD_NOUNS: Record<RecordType, string> = {
+  book: 'book',
+  note: 'note',
+  quote: 'quote',
+  crossRef: 'cross-reference',
+  researchLink: 'research link',
 };
 
 const numberFormat = new Intl.NumberFormat('en-GB');
@@ -56,4 +64,13 @@ export function formatQuoteText(text: string): string {
 /** Joins `items` as in a sentence: "a, b and c". */
 export function formatList(items: readonly string[]): string {
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}
+
+/** For example "2 books and 1 quote". Counts of zero are omitted, so the result can be empty. */
+export function formatRecordCounts(counts: Partial<Record<RecordType, number>>): string {
+  return formatList(
+    RECORD_TYPES.flatMap((type) =>
+      counts[type] ? formatCount(counts[type], RECORD_NOUNS[type]) : [],
+    ),
+  );
 }

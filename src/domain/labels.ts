@@ -17,3 +17,15 @@ export function normalizeLabels(labels: readonly string[]): string[] {
   }
   return [...labelsByKey.values()];
 }
+
+/** An existing `newName` merges the two labels, and null removes `name`. */
+export function replaceLabel(
+  labels: readonly string[],
+  name: string,
+  newName: string | null,
+): string[] {
+  const key = createLabelKey(name);
+  return normalizeLabels(
+    labels.flatMap((label) => (createLabelKey(label) === key ? (newName ?? []) : label)),
+  );
+}

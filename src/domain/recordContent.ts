@@ -83,3 +83,8 @@ export function markDeleted<Content extends RecordContent>(
 export function markRestored<Content extends RecordContent>(record: Content): Content {
   return { ...record, ...NOT_DELETED };
 }
+
+export function listReferencedBookIds(record: RecordContent): string[] {
+  if (record.type === 'crossRef') return [record.fromBookId, record.toBookId];
+  return 'bookId' in record ? [record.bookId] : [];
+}

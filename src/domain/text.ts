@@ -40,3 +40,12 @@ export function trimToNull(text: string): string | null {
   const trimmedText = text.trim();
   return trimmedText === '' ? null : trimmedText;
 }
+
+/** Keeps the `items` whose name contains `query`, ignoring case and accents. */
+export function filterByName<Item extends { name: string }>(
+  items: readonly Item[],
+  query: string,
+): Item[] {
+  const foldedQuery = foldText(query.trim());
+  return items.filter(({ name }) => foldText(name).includes(foldedQuery));
+}
