@@ -48,3 +48,13 @@ it('does not restore a cross-reference whose other book is still deleted', async
 
   expect(await getRecord(database, 'crossRef', crossRef.id)).toMatchObject({ deleted: true });
 });
+
+it('omits a book that was deleted already from the ids that Undo restores', async () => {
+  const database = await createDatabaseAfterDeleting([otherBook.id]);
+
+  const deletedIds = await database.runTransaction((transaction) =>
+    deleteBooks(transaction, [book.id, otherBook.id]),
+  );
+
+  expect(deletedIds).toEqual([book.id]);
+});

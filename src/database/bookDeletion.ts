@@ -1,4 +1,5 @@
-import { markDeleted, markRestored } from '@/domain/recordContent';
+import { splitIntoChunks } from '@/domain/collections';
+import { listReferencedBookIds, markDeleted, markRestored } from '@/domain/recordContent';
 import type { Annotation, CrossRef } from '@/domain/records';
 import type { SqlReader } from '@/services/SqlDatabase';
 
@@ -7,6 +8,9 @@ import type { Transaction } from './Database';
 import { getRecords, selectRecords } from './readRecords';
 import { JSON_LIST } from './sql';
 import { saveRecords } from './writeRecords';
+
+/** Bounds the number of notes and quotes that are read and converted in one step. */
+const BOOK_BATCH_SIZE = 50;
 
 type DependentRecord = Annotation | CrossRef;
 
@@ -28,21 +32,46 @@ export async function listDependentRecords(
   ];
 }
 
-function listOwnerBookIds(record: DependentRecord): string[] {
-  return record.type === 'crossRef' ? [record.fromBookId, record.toBookId] : [record.bookId];
-}
-
-/** Soft-deletes books with their notes, quotes and cross-references. */
+/**
+ * Soft-deletes books with their notes, quotes and cross-references. Resolves to the ids of the
+ * books that were not deleted already.
+ */
 export async function deleteBooks(
   transaction: Transaction,
   bookIds: readonly string[],
+): Promise<string[]> {
+  const books = (await getRecords(transaction, 'book', bookIds)).filter((book) => !book.deleted);
+  await saveRecords(
+    transaction,
+    books.map((book) => markDeleted(book, 'user')),
+    'reader',
+  );
+
+  for (const batchIds of splitIntoChunks(bookIds, BOOK_BATCH_SIZE)) {
+    const tombstones = (await listDependentRecords(transaction, batchIds))
+      .filter((record) => !record.deleted)
+      .map((record) => markDeleted(record, 'cascade'));
+    await saveRecords(transaction, tombstones, 'reader');
+  }
+  return books.map((book) => book.id);
+}
+
+async function restoreDependents(
+  transaction: Transaction,
+  bookIds: readonly string[],
 ): Promise<void> {
-  const books = await getRecords(transaction, 'book', bookIds);
   const dependents = await listDependentRecords(transaction, bookIds);
-  const tombstones = [...books, ...dependents]
-    .filter((record) => !record.deleted)
-    .map((record) => markDeleted(record, record.type === 'book' ? 'user' : 'cascade'));
-  await saveRecords(transaction, tombstones, 'reader');
+  const liveBooks = await getBookSummariesById(
+    transaction,
+    dependents.flatMap(listReferencedBookIds),
+  );
+  const restorableDependents = dependents.filter(
+    (record) =>
+      record.deletionReason === 'cascade' &&
+      !record.purged &&
+      listReferencedBookIds(record).every((bookId) => liveBooks.has(bookId)),
+  );
+  await saveRecords(transaction, restorableDependents.map(markRestored), 'reader');
 }
 
 /** Restores books and what was deleted with them. A cross-reference needs both of its books. */
@@ -55,13 +84,6 @@ export async function restoreBooks(
   if (restorableBooks.length === 0) return;
   await saveRecords(transaction, restorableBooks.map(markRestored), 'reader');
 
-  const dependents = await listDependentRecords(transaction, bookIds);
-  const liveBooks = await getBookSummariesById(transaction, dependents.flatMap(listOwnerBookIds));
-  const restorableDependents = dependents.filter(
-    (record) =>
-      record.deletionReason === 'cascade' &&
-      !record.purged &&
-      listOwnerBookIds(record).every((bookId) => liveBooks.has(bookId)),
-  );
-  await saveRecords(transaction, restorableDependents.map(markRestored), 'reader');
+  for (const batchIds of splitIntoChunks(bookIds, BOOK_BATCH_SIZE))
+    await restoreDependents(transaction, batchIds);
 }

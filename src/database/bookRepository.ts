@@ -85,10 +85,18 @@ export async function getBookSummary(
   return (await getBookSummariesById(reader, [bookId])).get(bookId) ?? null;
 }
 
-export async function countBooksByStatus(reader: SqlReader): Promise<StatusCounts> {
+/** Counts the books that have every listed tag and theme. */
+export async function countBooksByStatus(
+  reader: SqlReader,
+  { tags, themes }: Omit<BookFilter, 'status'> = { tags: [], themes: [] },
+): Promise<StatusCounts> {
   const counts: StatusCounts = { want: 0, reading: 0, read: 0, abandoned: 0, pendingLookup: 0 };
+  const { sql, parameters } = createBookFilterCondition({ status: null, tags, themes });
   const rows = await reader.query<{ status: BookStatus; bookCount: number }>(
-    'SELECT status, bookCount FROM statusCounts',
+    tags.length + themes.length === 0
+      ? 'SELECT status, bookCount FROM statusCounts'
+      : `SELECT status, COUNT(*) AS bookCount FROM books WHERE ${sql} GROUP BY status`,
+    parameters,
   );
   for (const { status, bookCount } of rows) counts[status] = bookCount;
   return counts;
@@ -106,4 +114,25 @@ export async function findDuplicateInLibrary(
     [candidate.isbn13, createBookIdentity(candidate).titleKey, ignoredBookId],
   );
   return findDuplicateBook(candidate, books);
+}
+
+export interface LastAddedBook {
+  /** Increases with each book that is added. It is 0 before the first. */
+  rowId: number;
+  /** True when `installId` wrote the book last, and it does not pass the filter. */
+  isFilteredOut: boolean;
+}
+
+export async function getLastAddedBook(
+  reader: SqlReader,
+  filter: BookFilter,
+  installId: string,
+): Promise<LastAddedBook> {
+  const { sql, parameters } = createBookFilterCondition(filter);
+  const [row] = await reader.query<{ rowId: number; isFilteredOut: number }>(
+    `SELECT rowId, deleted = 0 AND updatedBy = ? AND NOT (${sql}) AS isFilteredOut
+     FROM books ORDER BY rowId DESC LIMIT 1`,
+    [installId, ...parameters],
+  );
+  return { rowId: row?.rowId ?? 0, isFilteredOut: row?.isFilteredOut === 1 };
 }

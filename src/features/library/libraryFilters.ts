@@ -1,13 +1,14 @@
 import { countBooksByStatus, type BookFilter, type StatusCounts } from '@/database/bookRepository';
 import { listLabels } from '@/database/labelRepository';
-import { createLabelKey, normalizeLabels, type LabelKind } from '@/domain/labels';
+import { createLabelKey, normalizeLabels, replaceLabel, type LabelKind } from '@/domain/labels';
 import type { SqlReader } from '@/services/SqlDatabase';
 
 const FILTER_FIELDS = { tag: 'tags', theme: 'themes' } as const;
 
 /** What the library can be filtered by. Labels are most used first. */
 export interface LibraryFacets {
-  bookCount: number;
+  hasBooks: boolean;
+  /** Counts of the books that have the selected tags and themes. */
   statusCounts: StatusCounts;
   tags: string[];
   themes: string[];
@@ -19,13 +20,16 @@ export interface LabelOption {
   isSelected: boolean;
 }
 
-export async function readLibraryFacets(reader: SqlReader): Promise<LibraryFacets> {
-  const statusCounts = await countBooksByStatus(reader);
+export async function readLibraryFacets(
+  reader: SqlReader,
+  filter: BookFilter,
+): Promise<LibraryFacets> {
+  const totalCounts = await countBooksByStatus(reader);
   const tags = await listLabels(reader, 'tag', ['book']);
   const themes = await listLabels(reader, 'theme', ['book']);
   return {
-    bookCount: Object.values(statusCounts).reduce((sum, count) => sum + count, 0),
-    statusCounts,
+    hasBooks: Object.values(totalCounts).some((count) => count > 0),
+    statusCounts: await countBooksByStatus(reader, filter),
     tags: tags.map(({ name }) => name),
     themes: themes.map(({ name }) => name),
   };
@@ -53,4 +57,15 @@ export function toggleFilterLabel(filter: BookFilter, kind: LabelKind, name: str
   );
   const wasSelected = otherNames.length < filter[field].length;
   return { ...filter, [field]: wasSelected ? otherNames : [...otherNames, name] };
+}
+
+/** A null `newName` removes the label from `filter`. */
+export function replaceFilterLabel(
+  filter: BookFilter,
+  kind: LabelKind,
+  name: string,
+  newName: string | null,
+): BookFilter {
+  const field = FILTER_FIELDS[kind];
+  return { ...filter, [field]: replaceLabel(filter[field], name, newName) };
 }

@@ -3,9 +3,11 @@ import { useRef, useState, type RefObject } from 'react';
 import { linkBooks } from '@/database/crossRefRepository';
 import { getRecord } from '@/database/readRecords';
 import { saveRecords } from '@/database/writeRecords';
+import { describeLengthLimit } from '@/domain/formatting';
 import { markDeleted } from '@/domain/recordContent';
 import type { CrossRef } from '@/domain/records';
 import { trimToNull } from '@/domain/text';
+import { MAX_LENGTHS } from '@/features/annotations/annotationDraft';
 import type { Action } from '@/hooks/useAction';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import { useWriteAction } from '@/hooks/useWriteAction';
@@ -14,6 +16,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 interface CrossRefEditor {
   comment: string;
   setComment: (comment: string) => void;
+  commentError: string | undefined;
   hasChanges: boolean;
   isSavedRef: RefObject<boolean>;
   saveLink: Action;
@@ -31,6 +34,8 @@ export function useCrossRefEditor(
   const [comment, setComment] = useState(initialComment);
   const isSavedRef = useRef(false);
   const hasChanges = comment !== initialComment;
+  const commentError =
+    comment.length > MAX_LENGTHS.comment ? describeLengthLimit(MAX_LENGTHS.comment) : undefined;
 
   function leaveEditor(): void {
     if (isSavedRef.current) return;
@@ -55,5 +60,5 @@ export function useCrossRefEditor(
   }, leaveEditor);
   const removeLink = useUndoableDelete('crossRef', 'Link removed', leaveEditor);
 
-  return { comment, setComment, hasChanges, isSavedRef, saveLink, removeLink };
+  return { comment, setComment, commentError, hasChanges, isSavedRef, saveLink, removeLink };
 }

@@ -10,6 +10,7 @@ import { useLayout } from '@/themes/layout';
 
 import { readLibraryFacets, type LibraryFacets } from '../libraryFilters';
 import { libraryViewStore } from '../libraryViewStore';
+import { useRevealAddedBook } from './useRevealAddedBook';
 
 export interface Library {
   facets: UseQueryResult<LibraryFacets>;
@@ -28,11 +29,16 @@ export interface Library {
 export function useLibrary(): Library {
   const [{ layout, sort, filter }, updateView] = usePersistedStore(libraryViewStore);
   const canShowGrid = !useLayout().isLargeText;
-  const facets = useDatabaseQuery(['libraryFacets'], readLibraryFacets);
+  const facets = useDatabaseQuery(
+    ['libraryFacets', filter],
+    (database) => readLibraryFacets(database, filter),
+    { keepsPreviousData: true },
+  );
+  useRevealAddedBook();
 
   return {
     facets,
-    selection: useBookSelection(filter, Boolean(facets.data?.bookCount)),
+    selection: useBookSelection(filter, facets.data?.hasBooks ?? false),
     books: usePagedQuery(['books', filter, sort], (database, page) =>
       listBooks(database, filter, sort, page),
     ),

@@ -32,7 +32,33 @@ it('shows the finish date once a book that is being read is marked Read', async 
   await pressButton('Status: Reading');
   await pressControl('radio', 'Read');
 
-  expect(await screen.findByText(/^Finished/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Finished/)).toBeOnTheScreen();
+});
+
+describe('the finish date', () => {
+  async function openFinishDate() {
+    const finishedAt = new Date(2020, 0, 2).getTime();
+    await renderApp({ records: [{ ...book, status: 'read', finishedAt }] });
+    await pressButton(/^Anchor/);
+    await pressButton('Finished 2 Jan 2020');
+  }
+
+  it('can be corrected', async () => {
+    await openFinishDate();
+
+    await fillField('Finished on', '2021-06-07');
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Finished 7 Jun 2021')).toBeOnTheScreen();
+  });
+
+  it('can be removed', async () => {
+    await openFinishDate();
+
+    await pressButton('Remove');
+
+    expect(await screen.findByLabelText('Add date finished')).toBeOnTheScreen();
+  });
 });
 
 it('lists quotes in page order', async () => {
@@ -97,6 +123,15 @@ describe('a cross-reference made from another book', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Second thought')).toBeOnTheScreen();
+  });
+
+  it('refuses a comment of more than 100,000 characters', async () => {
+    await openLinkEditor();
+
+    await fillField('Comment', 'a'.repeat(100_001));
+
+    expect(await screen.findByText('Use at most 100,000 characters')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   it('asks before discarding an edited comment', async () => {

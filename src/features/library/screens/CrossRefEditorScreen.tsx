@@ -22,16 +22,20 @@ interface CrossRefFormProps {
 }
 
 function CrossRefForm({ book, otherBook, crossRef }: CrossRefFormProps): ReactElement {
-  const { comment, setComment, hasChanges, isSavedRef, saveLink, removeLink } = useCrossRefEditor(
-    book.id,
-    otherBook.id,
-    crossRef,
-  );
+  const { comment, setComment, commentError, hasChanges, isSavedRef, saveLink, removeLink } =
+    useCrossRefEditor(book.id, otherBook.id, crossRef);
   return (
     <Screen
       kind="form"
       title="Cross-reference"
-      footer={<Button label="Save" isBusy={saveLink.isRunning} onPress={saveLink.run} />}
+      footer={
+        <Button
+          label="Save"
+          disabled={commentError !== undefined}
+          isBusy={saveLink.isRunning}
+          onPress={saveLink.run}
+        />
+      }
     >
       <ListCard>
         <BookRow book={book} />
@@ -41,6 +45,7 @@ function CrossRefForm({ book, otherBook, crossRef }: CrossRefFormProps): ReactEl
         label="Comment"
         placeholder="How are these books related?"
         hint="Optional. The link and its comment show on both books."
+        error={commentError}
         minHeight={120}
         value={comment}
         onChangeText={setComment}

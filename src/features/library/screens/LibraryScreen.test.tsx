@@ -1,8 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { storeRecords } from '@/database/writeRecords';
 import { buildBook } from '@test/builders';
 import { generateLibrary } from '@test/generatedLibrary';
-import { pressButton, pressControl, pressTab, renderApp, restartApp } from '@test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
 
 const BOOK_LABEL_PATTERN = /, (Want to read|Reading|Read|Abandoned)$/;
 
@@ -55,6 +63,14 @@ it.each([
   await expectTitles([expectedTitle]);
 });
 
+it('counts only the books with the selected tag in the status tabs', async () => {
+  await renderApp({ records });
+
+  await pressControl('checkbox', 'poetry, tag');
+
+  expect(await screen.findByRole('tab', { name: 'All, 1 book' })).toBeOnTheScreen();
+});
+
 it('offers to show all books when the filters match none', async () => {
   await renderApp({ records });
   await pressTab('Want to read, 0 books');
@@ -62,6 +78,44 @@ it('offers to show all books when the filters match none', async () => {
   await pressButton('Show all books');
 
   await expectTitles(['Zenith', 'Anchor']);
+});
+
+describe('while the Reading filter is selected', () => {
+  async function addBook(statusName: string) {
+    await renderApp({ records });
+    await pressTab('Reading, 1 book');
+    await pressButton('Add to your library');
+    await pressButton(/^Manual/);
+    await fillField('Title (required)', 'Meadow');
+    await pressControl('radio', statusName);
+    await pressButton('Save');
+    await screen.findByText('No notes yet');
+    await pressButton('Back');
+  }
+
+  it('clears the filter when it would hide an added book', async () => {
+    await addBook('Want to read');
+
+    await expectTitles(['Meadow', 'Zenith', 'Anchor']);
+  });
+
+  it('keeps the filter when an added book passes it', async () => {
+    await addBook('Reading');
+
+    await expectTitles(['Meadow', 'Zenith']);
+  });
+
+  it('keeps the filter when another device adds a book', async () => {
+    const { database } = await renderApp({ records });
+    await pressTab('Reading, 1 book');
+
+    await database.runTransaction((transaction) =>
+      storeRecords(transaction, [buildBook({ updatedBy: 'other-device' })], { isPending: false }),
+    );
+
+    await screen.findByLabelText('All, 3 books');
+    await expectTitles(['Zenith']);
+  });
 });
 
 it('remembers the list layout after a restart', async () => {

@@ -20,7 +20,7 @@ export function LibraryScreen(): ReactElement {
   const { filter, isGrid, selection } = library;
   const facets = library.facets.data;
 
-  if (!facets || facets.bookCount === 0) {
+  if (!facets?.hasBooks) {
     return (
       <Screen kind="tab" title="Library">
         <QueryFallback query={library.facets} skeleton={<CollectionSkeleton isGrid={isGrid} />}>

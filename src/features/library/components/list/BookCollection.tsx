@@ -8,6 +8,7 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { splitIntoChunks } from '@/domain/collections';
 import type { BookSummary } from '@/domain/records';
+import { useLayout } from '@/themes/layout';
 
 import { BookCardRow } from './BookCardRow';
 import { BookGridRow } from './BookGridRow';
@@ -27,6 +28,7 @@ export function BookCollection({ library, facets }: BookCollectionProps): ReactE
   const { books, filter, sort, isGrid } = library;
   const listRef = useRef<FlashListRef<BookSummary[]>>(null);
   const { columnCount } = useGridMetrics();
+  const { isNarrow } = useLayout();
   const booksPerRow = isGrid ? columnCount : 1;
   const rows = useMemo(() => splitIntoChunks(books.items, booksPerRow), [books.items, booksPerRow]);
   const RowComponent = isGrid ? BookGridRow : BookCardRow;
@@ -47,6 +49,7 @@ export function BookCollection({ library, facets }: BookCollectionProps): ReactE
       ListEmptyComponent={
         <QueryFallback query={books} skeleton={<CollectionSkeleton isGrid={isGrid} />}>
           <EmptyState
+            isCompact={isNarrow}
             illustration="search"
             title="No books match"
             message="None of your books fits these filters."

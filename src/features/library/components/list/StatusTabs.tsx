@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { SlidingTabs } from '@/components/controls/SlidingTabs';
@@ -25,19 +25,31 @@ interface StatusTabsProps {
 
 export function StatusTabs({ facets, status, onChange }: StatusTabsProps): ReactElement {
   const styles = useStyles();
-  const { gutter } = useLayout();
+  const { contentWidth, fontScale, gutter } = useLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const [rowWidth, setRowWidth] = useState(0);
   const names = { all: 'All', ...STATUS_NAMES };
-  const counts = { all: facets.bookCount, ...facets.statusCounts };
+  const totalCount = Object.values(facets.statusCounts).reduce((sum, count) => sum + count);
+  const counts = { all: totalCount, ...facets.statusCounts };
   const tabs = [
     ...PERMANENT_TABS,
     ...OPTIONAL_TABS.filter((tab) => counts[tab] > 0 || tab === status),
   ];
   const selectedTab: StatusTab = status ?? 'all';
 
+  // Scrolling in proportion to the selected tab's index keeps that tab on screen.
+  const maxOffset = Math.max(0, rowWidth - contentWidth - 2 * gutter);
+  const offset = (maxOffset * tabs.indexOf(selectedTab)) / (tabs.length - 1);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: offset });
+  }, [offset]);
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollRef}
         horizontal
+        onContentSizeChange={(width) => setRowWidth(width)}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: gutter }}
       >
@@ -52,7 +64,7 @@ export function StatusTabs({ facets, status, onChange }: StatusTabsProps): React
           tabStyle={styles.tab}
           indicatorStyle={styles.underline}
           renderTab={({ value }, isSelected) => (
-            <View style={styles.tabText}>
+            <View style={[styles.tabText, { gap: SPACING.xs * fontScale }]}>
               <Text
                 variant={isSelected ? 'captionStrong' : 'caption'}
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
@@ -79,6 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  tabText: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  tabText: { flexDirection: 'row', alignItems: 'baseline' },
   underline: { borderBottomWidth: 3, borderBottomColor: colors.accent },
 }));
