@@ -14,15 +14,17 @@ export interface LabelUsage {
 }
 
 /** Lists every label of `kind`, in alphabetical order so that similar spellings are adjacent. */
-export function listLabelUsages(reader: SqlReader, kind: LabelKind): Promise<LabelUsage[]> {
-  return reader.query(
+export async function listLabelUsages(reader: SqlReader, kind: LabelKind): Promise<LabelUsage[]> {
+  const usages = await reader.query<LabelUsage>(
     `SELECT MIN(name) AS name,
        SUM(recordCount * (recordType = 'book')) AS bookCount,
        SUM(recordCount * (recordType = 'note')) AS noteCount,
        SUM(recordCount * (recordType = 'quote')) AS quoteCount
-     FROM labelCounts WHERE kind = ? GROUP BY key ORDER BY key`,
+     FROM labelCounts WHERE kind = ? GROUP BY key`,
     [kind],
   );
+  const collator = new Intl.Collator();
+  return usages.sort((first, second) => collator.compare(first.name, second.name));
 }
 
 export function listRecordsWithLabel<Type extends IndexedType>(
@@ -45,21 +47,23 @@ export async function listBookIds(reader: SqlReader, filter: BookFilter): Promis
   return rows.map(({ id }) => id);
 }
 
-const SIMILARITY_CONDITIONS = [
-  'second.isbn13 = first.isbn13',
-  "second.titleKey = first.titleKey AND first.title <> ''",
+// Without INDEXED BY, SQLite builds a temporary index on `deleted` and compares every pair of books.
+const SIMILARITY_CONDITIONS_BY_INDEX = {
+  books_isbn13: 'second.isbn13 = first.isbn13',
+  books_titleKey: "second.titleKey = first.titleKey AND first.title <> ''",
   // "!" follows the space, so this range holds the titles that begin with all the words of the first.
-  "second.titleSortKey BETWEEN first.titleSortKey AND first.titleSortKey || '!' AND first.title <> ''",
-];
+  books_titleOrder:
+    "second.titleSortKey BETWEEN first.titleSortKey AND first.titleSortKey || '!' AND first.title <> ''",
+};
 
 /** Lists, once each, the pairs of books that share an ISBN, a title or the start of a title. */
 export function listSimilarBookIdPairs(
   reader: SqlReader,
 ): Promise<{ firstId: string; secondId: string }[]> {
-  const selections = SIMILARITY_CONDITIONS.map(
-    (condition) => `
+  const selections = Object.entries(SIMILARITY_CONDITIONS_BY_INDEX).map(
+    ([indexName, condition]) => `
       SELECT MIN(first.id, second.id) AS firstId, MAX(first.id, second.id) AS secondId
-      FROM books AS first CROSS JOIN books AS second ON ${condition}
+      FROM books AS first CROSS JOIN books AS second INDEXED BY ${indexName} ON ${condition}
       WHERE first.deleted = 0 AND second.deleted = 0 AND first.rowId <> second.rowId`,
   );
   return reader.query(selections.join(' UNION '));

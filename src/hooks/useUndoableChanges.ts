@@ -2,25 +2,31 @@ import type { Transaction } from '@/database/Database';
 import { applyChanges, revertChanges, type RecordChange } from '@/database/undoableChanges';
 import { showUndoToast } from '@/stores/toasts';
 
-import type { Action } from './useAction';
-import { useWriteAction } from './useWriteAction';
+import { useAction, type Action } from './useAction';
+import { useDatabase } from './useDatabase';
 
-type PlanChanges = (transaction: Transaction) => Promise<RecordChange[]>;
+interface UndoableOperation {
+  planChanges: (transaction: Transaction) => Promise<RecordChange[]>;
+  message: string;
+  onApplied: () => void;
+  onReverted?: () => void;
+}
 
 /** Applies the changes that `planChanges` returns, then shows `message` with Undo. */
-export function useUndoableChanges(
-  onCommitted?: () => void,
-): Action<[planChanges: PlanChanges, message: string]> {
-  const undoChanges = useWriteAction(revertChanges);
-  return useWriteAction(
-    async (transaction, planChanges: PlanChanges, message: string) => {
+export function useUndoableChanges(): Action<[operation: UndoableOperation]> {
+  const database = useDatabase();
+  const undoChanges = useAction(async (changes: RecordChange[], onReverted?: () => void) => {
+    await database.runTransaction((transaction) => revertChanges(transaction, changes));
+    onReverted?.();
+  });
+
+  return useAction(async ({ planChanges, message, onApplied, onReverted }: UndoableOperation) => {
+    const appliedChanges = await database.runTransaction(async (transaction) => {
       const changes = await planChanges(transaction);
       await applyChanges(transaction, changes);
-      return { changes, message };
-    },
-    ({ changes, message }) => {
-      onCommitted?.();
-      showUndoToast(message, () => undoChanges.run(changes));
-    },
-  );
+      return changes;
+    });
+    onApplied();
+    showUndoToast(message, () => undoChanges.run(appliedChanges, onReverted));
+  });
 }

@@ -29,10 +29,15 @@ export async function planLabelAdditions(
   bookIds: readonly string[],
   { tags, themes }: Pick<Book, 'tags' | 'themes'>,
 ): Promise<RecordChange[]> {
-  return (await listLiveBooks(transaction, bookIds)).map((book) =>
-    createReaderChange(book, {
+  return (await listLiveBooks(transaction, bookIds)).flatMap((book) => {
+    const labels = {
       tags: normalizeLabels([...book.tags, ...tags]),
       themes: normalizeLabels([...book.themes, ...themes]),
-    }),
-  );
+    };
+    // A needless write would win against a real edit on another device.
+    const isChanged =
+      labels.tags.length > normalizeLabels(book.tags).length ||
+      labels.themes.length > normalizeLabels(book.themes).length;
+    return isChanged ? [createReaderChange(book, labels)] : [];
+  });
 }

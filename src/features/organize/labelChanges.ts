@@ -1,6 +1,6 @@
 import { listRecordsWithLabel } from '@/database/organizeRepository';
 import { createReaderChange, type RecordChange } from '@/database/undoableChanges';
-import { createLabelKey, normalizeLabels, type LabelKind } from '@/domain/labels';
+import { replaceLabel, type LabelKind } from '@/domain/labels';
 import type { SqlReader } from '@/services/SqlDatabase';
 
 /** Replaces the label `name` everywhere. An existing `newName` merges the two, and null removes it. */
@@ -10,19 +10,15 @@ export async function planLabelReplacement(
   name: string,
   newName: string | null,
 ): Promise<RecordChange[]> {
-  const key = createLabelKey(name);
-  const replaceLabel = (labels: string[]): string[] =>
-    normalizeLabels(
-      labels.flatMap((label) => (createLabelKey(label) === key ? (newName ?? []) : label)),
-    );
-
   const books = await listRecordsWithLabel(reader, 'book', kind, name);
   if (kind === 'theme')
-    return books.map((book) => createReaderChange(book, { themes: replaceLabel(book.themes) }));
+    return books.map((book) =>
+      createReaderChange(book, { themes: replaceLabel(book.themes, name, newName) }),
+    );
 
   const notes = await listRecordsWithLabel(reader, 'note', kind, name);
   const quotes = await listRecordsWithLabel(reader, 'quote', kind, name);
   return [...books, ...notes, ...quotes].map((record) =>
-    createReaderChange(record, { tags: replaceLabel(record.tags) }),
+    createReaderChange(record, { tags: replaceLabel(record.tags, name, newName) }),
   );
 }

@@ -37,3 +37,12 @@ it.each([
 ])('does not offer %s', async (_description, first, second) => {
   expect(await listPairsOf(first, second)).toEqual([]);
 });
+
+it('orders pairs by title', async () => {
+  const titles = ['Zenith', 'Zenith', 'Anchor', 'Anchor'];
+  const books = titles.map((title, index) => buildBook({ id: `book-${index}`, title }));
+
+  const pairs = await listLikelyPairs(await createSeededDatabase(books));
+
+  expect(pairs.map(([book]) => book.title)).toEqual(['Anchor', 'Zenith']);
+});

@@ -49,16 +49,18 @@ function isSameWork(first: Work, second: Work): boolean {
   );
 }
 
-/** Lists the pairs of books that are probably one work, such as two editions. */
+/** Lists by title the pairs of books that are probably one work, such as two editions. */
 export async function listLikelyPairs(reader: SqlReader): Promise<BookPair[]> {
   const idPairs = await listSimilarBookIdPairs(reader);
   const bookIds = new Set(idPairs.flatMap(({ firstId, secondId }) => [firstId, secondId]));
   const booksById = await getBookSummariesById(reader, [...bookIds]);
   const worksById = new Map([...booksById].map(([id, book]) => [id, createWork(book)]));
 
-  return idPairs.flatMap(({ firstId, secondId }): BookPair[] => {
+  const pairs = idPairs.flatMap(({ firstId, secondId }): BookPair[] => {
     const first = worksById.get(firstId);
     const second = worksById.get(secondId);
     return first && second && isSameWork(first, second) ? [[first.book, second.book]] : [];
   });
+  const collator = new Intl.Collator();
+  return pairs.sort(([first], [second]) => collator.compare(first.title, second.title));
 }

@@ -66,6 +66,32 @@ it('moves a cross-reference to the survivor', async () => {
   ]);
 });
 
+it.each([
+  [null, null, [null]],
+  [null, 'B', ['B']],
+  ['A', null, ['A']],
+  ['A', 'A', ['A']],
+  ['A', 'B', ['A', 'B']],
+])(
+  'joins links to one book with the comments %p and %p into %p',
+  async (survivorComment, duplicateComment, expectedComments) => {
+    const thirdBook = buildBook();
+
+    const { database } = await mergeBooks([
+      thirdBook,
+      buildCrossRef({ fromBookId: survivor.id, toBookId: thirdBook.id, comment: survivorComment }),
+      buildCrossRef({
+        fromBookId: thirdBook.id,
+        toBookId: duplicate.id,
+        comment: duplicateComment,
+      }),
+    ]);
+
+    const links = await listLinkedBooks(database, survivor.id);
+    expect(links.map(({ crossRef }) => crossRef.comment)).toEqual(expectedComments);
+  },
+);
+
 it('turns the comment of a link between the two books into a note', async () => {
   const { database } = await mergeBooks([
     buildCrossRef({

@@ -1,9 +1,11 @@
 import { listDependentRecords } from '@/database/bookDeletion';
+import { listLinkedBooks } from '@/database/crossRefRepository';
 import type { Transaction } from '@/database/Database';
 import { getRecord } from '@/database/readRecords';
 import { createReaderChange, type RecordChange } from '@/database/undoableChanges';
 import { createRecordKeys } from '@/database/writeRecords';
 import { mergeBookFields, moveToSurvivor } from '@/domain/bookMerge';
+import { groupByKey } from '@/domain/collections';
 import { createNoteContent, markDeleted } from '@/domain/recordContent';
 import type { Annotation, Book, CrossRef } from '@/domain/records';
 
@@ -11,6 +13,29 @@ async function getLiveBook(transaction: Transaction, bookId: string): Promise<Bo
   const book = await getRecord(transaction, 'book', bookId);
   if (!book || book.deleted) throw new Error(`book with id ${bookId} is missing or deleted`);
   return book;
+}
+
+/** Of several links to one book, those with no comment or a repeated one add nothing. */
+async function listRedundantLinks(
+  transaction: Transaction,
+  bookIds: string[],
+): Promise<CrossRef[]> {
+  const links = await Promise.all(bookIds.map((bookId) => listLinkedBooks(transaction, bookId)));
+  return [...groupByKey(links.flat(), ({ book }) => book.id).values()].flatMap((group) => {
+    const comments = group.map(({ crossRef }) => crossRef.comment);
+    const hasComment = comments.some((comment) => comment !== null);
+    return group
+      .map(({ crossRef }) => crossRef)
+      .filter(
+        ({ comment }, index) =>
+          (comment === null && hasComment) || comments.indexOf(comment) < index,
+      );
+  });
+}
+
+/** The tombstone has no comment, which keeps it out of Recently deleted. */
+function planLinkRemoval(before: CrossRef): RecordChange {
+  return { before, after: markDeleted({ ...before, comment: null }, 'merge'), origin: 'automatic' };
 }
 
 /** Moves everything of `duplicateId` to `survivorId`, and leaves a tombstone that imports follow. */
@@ -29,22 +54,24 @@ export async function planBookMerge(
     const after = moveToSurvivor(before, (bookId) =>
       bookId === duplicateId ? survivorId : bookId,
     );
-    if (after.type !== 'crossRef' || !after.deleted || after.comment === null)
+    if (before.type !== 'crossRef' || !after.deleted || before.comment === null)
       return [{ before, after, origin: 'automatic' }];
 
     // The two books were linked to each other; the link's comment becomes a note.
     const note = createNoteContent({
       ...createRecordKeys(transaction),
       bookId: survivorId,
-      text: after.comment,
+      text: before.comment,
     });
     return [
-      { before, after: { ...after, comment: null }, origin: 'automatic' },
+      planLinkRemoval(before),
       { before: markDeleted(note, 'merge'), after: note, origin: 'reader' },
     ];
   }
 
   const dependents = await listDependentRecords(transaction, [duplicateId]);
+  const redundantLinks = await listRedundantLinks(transaction, [survivorId, duplicateId]);
+  const redundantIds = new Set(redundantLinks.map(({ id }) => id));
   return [
     createReaderChange(survivor, mergeBookFields(survivor, duplicate)),
     createReaderChange(duplicate, {
@@ -52,6 +79,7 @@ export async function planBookMerge(
       deletionReason: 'merge',
       mergedIntoId: survivorId,
     }),
-    ...dependents.filter((record) => !record.deleted).flatMap(planMove),
+    ...redundantLinks.map(planLinkRemoval),
+    ...dependents.filter(({ id, deleted }) => !deleted && !redundantIds.has(id)).flatMap(planMove),
   ];
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { LabelsField } from '@/components/fields/LabelsField';
-import { createChipsInput, resolveChipsInput } from '@/domain/chipsInput';
+import { createChipsInput, findChipsError, resolveChipsInput } from '@/domain/chipsInput';
 import type { Book } from '@/domain/records';
 
 interface AddLabelsFormProps {
@@ -14,6 +14,7 @@ export function AddLabelsForm({ onSubmit }: AddLabelsFormProps): ReactElement {
   const [themesInput, setThemesInput] = useState(createChipsInput());
   const tags = resolveChipsInput(tagsInput);
   const themes = resolveChipsInput(themesInput);
+  const hasError = [tagsInput, themesInput].some(findChipsError);
 
   return (
     <>
@@ -21,7 +22,7 @@ export function AddLabelsForm({ onSubmit }: AddLabelsFormProps): ReactElement {
       <LabelsField kind="theme" value={themesInput} onChange={setThemesInput} />
       <Button
         label="Save"
-        disabled={tags.length + themes.length === 0}
+        disabled={hasError || tags.length + themes.length === 0}
         onPress={() => onSubmit({ tags, themes })}
       />
     </>

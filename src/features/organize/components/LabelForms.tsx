@@ -7,6 +7,7 @@ import { TextField } from '@/components/fields/TextField';
 import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import type { LabelUsage } from '@/database/organizeRepository';
+import { createChipsInput, findChipsError } from '@/domain/chipsInput';
 import { createLabelKey, type LabelKind } from '@/domain/labels';
 import { collapseWhitespace } from '@/domain/text';
 
@@ -21,6 +22,12 @@ interface LabelFormProps {
   onSubmit: (newName: string) => void;
 }
 
+function findNameError(name: string): string | undefined {
+  // A comma separates labels in the chips fields and in CSV files.
+  if (name.includes(',')) return 'Use a name without commas';
+  return findChipsError(createChipsInput([name]));
+}
+
 export function RenameLabelForm({
   kind,
   name,
@@ -32,7 +39,8 @@ export function RenameLabelForm({
     (label) => createLabelKey(label.name) === createLabelKey(text),
   );
   const newName = existingLabel?.name ?? collapseWhitespace(text);
-  const canSubmit = newName !== '' && newName !== name;
+  const error = findNameError(newName);
+  const canSubmit = newName !== '' && newName !== name && error === undefined;
 
   function submitName(): void {
     if (canSubmit) onSubmit(newName);
@@ -45,6 +53,7 @@ export function RenameLabelForm({
         autoFocus
         autoCapitalize="none"
         hint={existingLabel && `You already have this ${kind}, so the two will be merged.`}
+        error={error}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitName}
@@ -62,7 +71,7 @@ export function MergeLabelForm({ kind, otherLabels, onSubmit }: LabelFormProps):
     <Stack>
       <SearchField
         label={`Find the ${kind} to keep`}
-        placeholder={`Find the ${kind} to keep`}
+        placeholder={`Find a ${kind}`}
         value={searchText}
         onChangeText={setSearchText}
       />

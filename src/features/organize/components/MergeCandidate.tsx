@@ -4,19 +4,20 @@ import { BookCover } from '@/components/books/BookCover';
 import { CheckMark } from '@/components/controls/CheckMark';
 import { Touchable } from '@/components/controls/Touchable';
 import { Card } from '@/components/layout/Card';
-import { Stack } from '@/components/layout/Stack';
+import { Row, Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import {
   formatAuthors,
   formatBookTitle,
+  formatList,
   formatYear,
   joinDetails,
   STATUS_NAMES,
 } from '@/domain/formatting';
 import { listContentCounts } from '@/features/library/contentCounts';
 import type { BookDetail } from '@/features/library/hooks/useBookDetail';
+import { useLayout } from '@/themes/layout';
 import { createThemedStyles } from '@/themes/theme';
-import { SPACING } from '@/themes/tokens';
 
 interface MergeCandidateProps {
   detail: BookDetail;
@@ -30,6 +31,8 @@ export function MergeCandidate({
   onSelect,
 }: MergeCandidateProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const contents = formatList(listContentCounts(counts)) || 'No notes or quotes';
   const title = formatBookTitle(book);
   const description = [
     formatAuthors(book.authors),
@@ -39,7 +42,6 @@ export function MergeCandidate({
       STATUS_NAMES[book.status],
     ]),
     book.isbn13,
-    listContentCounts(counts).join(', '),
   ]
     .filter(Boolean)
     .join('\n');
@@ -47,26 +49,29 @@ export function MergeCandidate({
   return (
     <Touchable
       role="radio"
-      label={`${title}, ${description}`}
+      label={`${title}, ${description}, ${contents}`}
       aria-checked={isSelected}
       onPress={onSelect}
     >
-      <Card style={[styles.card, isSelected && styles.selectedCard]}>
-        <BookCover book={book} width={60} />
-        <Stack gap="xs" style={styles.details}>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="onSurfaceVariant">
-            {description}
-          </Text>
-        </Stack>
-        <CheckMark isChecked={isSelected} shape="round" />
+      <Card style={isSelected && styles.selectedCard}>
+        <Row gap="lg" style={styles.row}>
+          {!isLargeText && <BookCover book={book} width={60} />}
+          <Stack gap="xs" style={styles.details}>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              {description}
+            </Text>
+          </Stack>
+          <CheckMark isChecked={isSelected} shape="round" />
+        </Row>
+        <Text variant="caption">{contents}</Text>
       </Card>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', gap: SPACING.lg },
+  row: { alignItems: 'flex-start' },
   selectedCard: { borderColor: colors.accent, backgroundColor: colors.primaryContainer },
   details: { flex: 1 },
 }));

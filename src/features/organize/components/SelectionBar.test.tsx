@@ -2,15 +2,16 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders';
 import { generateLibrary } from '@test/generatedLibrary';
-import { fillField, pressButton, pressControl, renderApp } from '@test/renderApp';
+import { fillField, pressButton, pressControl, pressTab, renderApp } from '@test/renderApp';
 
 const records = ['Anchor', 'Meadow', 'Zenith'].map((title) => buildBook({ title }));
 
 async function selectTwoBooks() {
-  await renderApp({ records });
+  const app = await renderApp({ records });
   await pressButton('Select books');
   await pressControl('checkbox', /^Anchor/);
   await pressControl('checkbox', /^Zenith/);
+  return app;
 }
 
 async function markSelectionRead() {
@@ -33,6 +34,26 @@ it('selects books beyond the loaded page with Select all', async () => {
   await pressButton('Select all');
 
   expect(await screen.findByText('200 selected')).toBeOnTheScreen();
+});
+
+it('keeps the books selected under another filter on Select all', async () => {
+  await renderApp({ records: [...records, buildBook({ status: 'read' })] });
+  await pressButton('Select books');
+  await pressControl('checkbox', /^Anchor/);
+  await pressTab('Read, 1 book');
+
+  await pressButton('Select all');
+
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+});
+
+it('shows progress until the change is committed', async () => {
+  const { database } = await selectTwoBooks();
+  void database.runTransaction(() => new Promise(() => {}));
+
+  await markSelectionRead();
+
+  expect(await screen.findByText('Updating 2 books…')).toBeOnTheScreen();
 });
 
 it('sets the status of the selected books', async () => {

@@ -17,6 +17,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { TOUCH_TARGET_SIZE } from '@/themes/tokens';
 
 import { AddLabelsForm } from './AddLabelsForm';
+import { UpdateProgress } from './UpdateProgress';
 import { useBulkActions } from '../hooks/useBulkActions';
 
 interface SelectionBarProps {
@@ -40,20 +41,24 @@ export function SelectionBar({ bookIds, onFinished }: SelectionBarProps): ReactE
 
   return (
     <Row>
-      {buttons.map(({ icon, text, label, onPress }) => (
-        <Touchable
-          key={text}
-          label={label}
-          disabled={bookIds.length === 0 || actions.isRunning}
-          onPress={onPress}
-          style={styles.button}
-        >
-          <Icon source={icon} color="accent" />
-          <Text variant="smallStrong" maxScale={1.5}>
-            {text}
-          </Text>
-        </Touchable>
-      ))}
+      {actions.isRunning ? (
+        <UpdateProgress subject={subject} />
+      ) : (
+        buttons.map(({ icon, text, label, onPress }) => (
+          <Touchable
+            key={text}
+            label={label}
+            disabled={bookIds.length === 0}
+            onPress={onPress}
+            style={styles.button}
+          >
+            <Icon source={icon} color="accent" />
+            <Text variant="smallStrong" maxScale={1.5}>
+              {text}
+            </Text>
+          </Touchable>
+        ))
+      )}
       <StatusSheet
         title={`Status of ${subject}`}
         status={null}

@@ -17,7 +17,7 @@ export interface BookSelection {
   endSelection: () => void;
   /** Also starts selection mode. */
   toggleBook: (bookId: string) => void;
-  /** Selects every book that passes the filter, loaded or not. */
+  /** Adds every book that passes the filter, loaded or not. */
   selectAll: () => void;
 }
 
@@ -31,10 +31,10 @@ export function useBookSelection(filter: BookFilter, hasBooks: boolean): BookSel
   const endSelection = (): void => setBookIds(null);
   if (isSelecting && !hasBooks) endSelection();
 
-  const selectAll = useAction(
-    async () => setBookIds(new Set(await listBookIds(database, filter))),
-    'The books could not be selected. Try again.',
-  );
+  const selectAll = useAction(async () => {
+    const filteredIds = await listBookIds(database, filter);
+    setBookIds((previousIds) => previousIds && new Set([...previousIds, ...filteredIds]));
+  }, 'The books could not be selected. Try again.');
   useAndroidBack(isSelecting, endSelection);
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: isSelecting ? 'none' : 'flex' } });

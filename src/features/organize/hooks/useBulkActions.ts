@@ -17,22 +17,24 @@ interface BulkActions {
 
 export function useBulkActions(bookIds: readonly string[], onFinished: () => void): BulkActions {
   const navigation = useAppNavigation();
-  const changeBooks = useUndoableChanges(onFinished);
+  const changeBooks = useUndoableChanges();
   const deleteBooks = useDeleteBooks(onFinished);
   const subject = formatCount(bookIds.length, 'book');
 
   return {
     isRunning: changeBooks.isRunning || deleteBooks.isRunning,
     setStatus: (status) =>
-      changeBooks.run(
-        (transaction) => planStatusChanges(transaction, bookIds, status),
-        `${subject} marked “${STATUS_NAMES[status]}”`,
-      ),
+      changeBooks.run({
+        planChanges: (transaction) => planStatusChanges(transaction, bookIds, status),
+        message: `${subject} marked “${STATUS_NAMES[status]}”`,
+        onApplied: onFinished,
+      }),
     addLabels: (labels) =>
-      changeBooks.run(
-        (transaction) => planLabelAdditions(transaction, bookIds, labels),
-        `Added to ${subject}`,
-      ),
+      changeBooks.run({
+        planChanges: (transaction) => planLabelAdditions(transaction, bookIds, labels),
+        message: `Added to ${subject}`,
+        onApplied: onFinished,
+      }),
     deleteBooks: () => deleteBooks.run(bookIds),
 
     openMerge() {

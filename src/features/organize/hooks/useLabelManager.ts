@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { listLabelUsages, type LabelUsage } from '@/database/organizeRepository';
 import type { LabelKind } from '@/domain/labels';
 import { foldText } from '@/domain/text';
-import { libraryViewStore, NO_FILTER } from '@/features/library/libraryViewStore';
+import { replaceFilterLabel } from '@/features/library/libraryFilters';
+import { libraryViewStore } from '@/features/library/libraryViewStore';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useUndoableChanges } from '@/hooks/useUndoableChanges';
 import { usePersistedStore } from '@/stores/persistedStore';
@@ -19,6 +20,7 @@ export interface LabelManager {
   query: UseQueryResult;
   labels: LabelUsage[];
   matchingLabels: LabelUsage[];
+  isSaving: boolean;
   /** A null `newName` removes the label. */
   replaceLabel: (name: string, newName: string | null) => void;
 }
@@ -31,20 +33,21 @@ export function filterLabels(labels: readonly LabelUsage[], searchText: string):
 export function useLabelManager(): LabelManager {
   const [kind, setKind] = useState<LabelKind>('tag');
   const [searchText, setSearchText] = useState('');
-  const [, updateLibraryView] = usePersistedStore(libraryViewStore);
+  const [{ filter }, updateLibraryView] = usePersistedStore(libraryViewStore);
   const query = useDatabaseQuery(['labelUsages', kind], (database) =>
     listLabelUsages(database, kind),
   );
-  // The Library may be filtered by the name that no longer exists.
-  const changeLabels = useUndoableChanges(() => updateLibraryView({ filter: NO_FILTER }));
+  const changeLabels = useUndoableChanges();
   const labels = query.data ?? [];
 
   function replaceLabel(name: string, newName: string | null): void {
-    const message = newName === null ? `Removed “${name}”` : `“${name}” is now “${newName}”`;
-    changeLabels.run(
-      (transaction) => planLabelReplacement(transaction, kind, name, newName),
-      message,
-    );
+    changeLabels.run({
+      planChanges: (transaction) => planLabelReplacement(transaction, kind, name, newName),
+      message: newName === null ? `Removed “${name}”` : `“${name}” is now “${newName}”`,
+      onApplied: () =>
+        updateLibraryView({ filter: replaceFilterLabel(filter, kind, name, newName) }),
+      onReverted: () => updateLibraryView({ filter }),
+    });
   }
 
   return {
@@ -55,6 +58,7 @@ export function useLabelManager(): LabelManager {
     query,
     labels,
     matchingLabels: filterLabels(labels, searchText),
+    isSaving: changeLabels.isRunning,
     replaceLabel,
   };
 }

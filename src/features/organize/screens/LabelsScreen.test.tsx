@@ -1,11 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBook, buildQuote } from '@test/builders';
-import { fillField, pressButton, pressTab, renderApp, waitUntilGone } from '@test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+  waitUntilGone,
+} from '@test/renderApp';
 
 async function openLabels() {
   const book = buildBook({ tags: ['scifi'], themes: ['exile'] });
-  await renderApp({
+  const app = await renderApp({
     records: [
       book,
       buildBook({ tags: ['sci-fi', 'scifi'] }),
@@ -14,6 +21,7 @@ async function openLabels() {
   });
   await pressTab('Settings');
   await pressButton(/^Tags and themes/);
+  return app;
 }
 
 async function removeTag() {
@@ -72,4 +80,75 @@ it('restores a removed tag on Undo', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByLabelText('scifi, 2 books and 1 quote')).toBeOnTheScreen();
+});
+
+it.each([
+  ['contains a comma', 'ships, stars', 'Use a name without commas'],
+  ['is too long', 'a'.repeat(201), 'Use at most 200 characters'],
+])('refuses a name that %s', async (_description, name, expectedMessage) => {
+  await openLabels();
+
+  await pressButton(/^scifi,/);
+  await pressButton('Rename');
+  await fillField('Name', name);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('accepts no second change until the first is committed', async () => {
+  const { database } = await openLabels();
+  await pressButton(/^scifi,/);
+  await pressButton('Remove tag');
+  void database.runTransaction(() => new Promise(() => {}));
+
+  await pressButton('Remove');
+
+  await screen.findByText('Updating your tags…');
+  expect(screen.getByRole('button', { name: /^sci-fi,/ })).toBeDisabled();
+});
+
+it('sorts an accented tag with its base letter', async () => {
+  await renderApp({ records: [buildBook({ tags: ['zen', 'éthique'] })] });
+
+  await pressTab('Settings');
+  await pressButton(/^Tags and themes/);
+
+  const [firstRow] = await screen.findAllByLabelText(/^(zen|éthique), 1 book/);
+  expect(firstRow).toHaveAccessibleName('éthique, 1 book');
+});
+
+describe('a Library filtered by a tag that is renamed', () => {
+  async function renameFilteredTag() {
+    await renderApp({ records: [buildBook({ tags: ['scifi'], themes: ['exile'] })] });
+    await pressControl('checkbox', 'scifi, tag');
+    await pressControl('checkbox', 'exile, theme');
+    await pressTab('Settings');
+    await pressButton(/^Tags and themes/);
+    await pressButton(/^scifi, 1 book/);
+    await pressButton('Rename');
+    await fillField('Name', 'space');
+    await pressButton('Save');
+    await screen.findByLabelText('space, 1 book');
+  }
+
+  async function findLibraryChip(name: string) {
+    await pressButton('Back');
+    await pressTab('Library');
+    return screen.findByRole('checkbox', { name });
+  }
+
+  it.each(['space, tag', 'exile, theme'])('has "%s" selected', async (chipLabel) => {
+    await renameFilteredTag();
+
+    expect(await findLibraryChip(chipLabel)).toBeChecked();
+  });
+
+  it('returns to the old name on Undo', async () => {
+    await renameFilteredTag();
+
+    await pressButton('Undo');
+
+    expect(await findLibraryChip('scifi, tag')).toBeChecked();
+  });
 });

@@ -16,6 +16,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { describeLabelUsage, LabelMenu } from '../components/LabelMenu';
+import { UpdateProgress } from '../components/UpdateProgress';
 import { useLabelManager } from '../hooks/useLabelManager';
 
 const KIND_OPTIONS = [
@@ -47,7 +48,12 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElemen
   );
 
   return (
-    <Screen title="Tags and themes" toolbar={toolbar} isScrollable={false}>
+    <Screen
+      title="Tags and themes"
+      toolbar={toolbar}
+      isScrollable={false}
+      footer={manager.isSaving && <UpdateProgress subject={`your ${kind}s`} />}
+    >
       <ScreenList
         data={matchingLabels}
         keyExtractor={({ name }) => name}
@@ -58,6 +64,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElemen
               title={label.name}
               caption={describeLabelUsage(label)}
               trailing={<Icon source={MoreHorizontalIcon} color="onSurfaceVariant" />}
+              disabled={manager.isSaving}
               onPress={() => openMenu(label)}
             />
           </CardListItem>

@@ -7,31 +7,29 @@ import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { useBookDetail, type BookDetail } from '@/features/library/hooks/useBookDetail';
 import { useFirstValue } from '@/hooks/useFirstValue';
-import { useUndoableChanges } from '@/hooks/useUndoableChanges';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { MergeCandidate } from '../components/MergeCandidate';
-import { planBookMerge } from '../mergeChanges';
+import { useBookMerge } from '../hooks/useBookMerge';
 
 function MergeForm({ first, second }: { first: BookDetail; second: BookDetail }): ReactElement {
   const [survivor, setSurvivor] = useState(first);
-  const changeBooks = useUndoableChanges(useAppNavigation().goBack);
-
-  function mergeBooks(): void {
-    const duplicate = survivor === first ? second : first;
-    changeBooks.run(
-      (transaction) => planBookMerge(transaction, survivor.book.id, duplicate.book.id),
-      'Books merged',
-    );
-  }
+  const duplicate = survivor === first ? second : first;
+  const { draftType, isRunning, mergeBooks } = useBookMerge(survivor.book.id, duplicate.book.id);
+  const footer = (
+    <>
+      {draftType && (
+        <Notice
+          tone="error"
+          message={`The other book has a draft ${draftType}. Save or discard it before merging.`}
+        />
+      )}
+      <Button label="Merge" disabled={draftType !== null} isBusy={isRunning} onPress={mergeBooks} />
+    </>
+  );
 
   return (
-    <Screen
-      kind="form"
-      title="Merge two books"
-      footer={<Button label="Merge" isBusy={changeBooks.isRunning} onPress={mergeBooks} />}
-    >
+    <Screen kind="form" title="Merge two books" footer={footer}>
       <Section title="Keep the details of">
         {[first, second].map((detail) => (
           <MergeCandidate
