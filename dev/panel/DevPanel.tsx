@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { CloudSection } from './CloudSection';
+import { DeviceSection } from './DeviceSection';
+import { LibrarySection } from './LibrarySection';
 import { LinksSection } from './LinksSection';
 import { RecommendationsSection } from './RecommendationsSection';
 import { ScannerSection } from './ScannerSection';
 import { ThematicSection } from './ThematicSection';
 import type { DevServices } from '../services/createDevServices';
-import { DeviceSection } from './DeviceSection';
-import { LibrarySection } from './LibrarySection';
 
 const WIDE_WINDOW_QUERY = '(min-width: 900px)';
 
@@ -16,13 +16,15 @@ function DevPanel({ services }: { services: DevServices }): ReactElement {
   return (
     <details className="dev-panel" open={matchMedia(WIDE_WINDOW_QUERY).matches}>
       <summary>Dev panel</summary>
-      <LibrarySection />
-      <DeviceSection services={services} />
-      <RecommendationsSection />
-      <ScannerSection />
-      <CloudSection services={services} />
-      <ThematicSection />
-      <LinksSection services={services} />
+      <div className="dev-panel-sections">
+        <LibrarySection />
+        <DeviceSection services={services} />
+        <ScannerSection />
+        <CloudSection services={services} />
+        <RecommendationsSection />
+        <ThematicSection />
+        <LinksSection services={services} />
+      </div>
     </details>
   );
 }

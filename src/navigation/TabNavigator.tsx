@@ -12,6 +12,7 @@ import { useBackgroundLookups } from '@/features/scanner/hooks/useBackgroundLook
 import { SearchScreen } from '@/features/search/screens/SearchScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { useIncomingLinks } from '@/features/sharing/hooks/useIncomingLinks';
+import { useConflictToast } from '@/features/sync/hooks/useConflictToast';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -29,6 +30,7 @@ export function TabNavigator(): ReactElement {
   // These navigate, so they run here, in the one screen that is always mounted.
   useBackgroundLookups();
   useIncomingLinks();
+  useConflictToast();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,6 +1,6 @@
 import { useSyncSchedule } from '@/features/sync/hooks/useSyncSchedule';
 
-/** Work that runs on every screen. It renders nothing, so its state changes re-render nothing. */
+/** App-wide work that needs no navigation. TabNavigator runs the work that does. */
 export function BackgroundTasks(): null {
   useSyncSchedule();
   return null;

@@ -8,21 +8,20 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/controls/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
-import { formatList } from '@/domain/formatting';
+import { formatRecordCounts } from '@/domain/formatting';
 import { useExportBookAction } from '@/features/export/hooks/useExportBookAction';
 import { ShareBookButton } from '@/features/sharing/components/ShareBookButton';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { listContentCounts } from '../../contentCounts';
 import type { BookDetail } from '../../hooks/useBookDetail';
-import { useDeleteBooks } from '../../hooks/useDeleteBooks';
+import { RESTORE_HINT, useDeleteBooks } from '../../hooks/useDeleteBooks';
 
 function describeDeletion(counts: BookDetail['counts']): string {
-  const parts = listContentCounts(counts);
-  return parts.length === 0
-    ? 'It will be removed from your library.'
-    : `Its ${formatList(parts)} will be deleted with it.`;
+  const contents = formatRecordCounts(counts);
+  return contents === ''
+    ? RESTORE_HINT
+    : `Its ${contents} will be deleted with it. ${RESTORE_HINT}`;
 }
 
 /** The header buttons of Book detail, with the sheet and dialog that they open. */
