@@ -1,3 +1,5 @@
+import { File } from 'expo-file-system';
+
 import { createExpoFileSystem } from './expoFileSystem';
 
 const fileSystem = createExpoFileSystem();
@@ -36,4 +38,10 @@ it('deletes a file', async () => {
 
 it('resolves when the file to delete is missing', async () => {
   await expect(fileSystem.deleteFile('covers/missing.jpg')).resolves.toBeUndefined();
+});
+
+it('returns the URI at which a written file exists', async () => {
+  await fileSystem.writeFile('covers/e.jpg', Uint8Array.of(1));
+
+  expect(new File(fileSystem.getUri('covers/e.jpg')).exists).toBe(true);
 });

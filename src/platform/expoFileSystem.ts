@@ -8,8 +8,11 @@ function getFile(path: string): File {
 }
 
 export function createExpoFileSystem(): FileSystem {
+  const documentUri = Paths.document.uri;
+
   return {
-    getUri: (path) => getFile(path).uri,
+    // Every cover calls this on every render, so it creates no native File object.
+    getUri: (path) => Paths.join(documentUri, path),
     hasFile: async (path) => getFile(path).exists,
     readFile: (path) => getFile(path).bytes(),
 

@@ -4,9 +4,14 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { ImagePicker, ImageResizer } from '@/services/ImageServices';
 
+import { clearCacheDirectory } from './cacheDirectory';
+
 const JPEG_QUALITY = 0.75;
 
 export function createExpoImagePicker(): ImagePicker {
+  // expo-image-picker copies each picked photo here and never removes it.
+  clearCacheDirectory('ImagePicker');
+
   return {
     async pickImage() {
       const result = await launchImageLibraryAsync({ mediaTypes: ['images'] });

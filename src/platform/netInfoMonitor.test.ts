@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetInfoMonitor } from './netInfoMonitor';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 function emitState(isConnected: boolean | null) {
@@ -38,4 +40,13 @@ it('disables the reachability request', () => {
 
   const [configuration] = NetInfo.configure.mock.lastCall;
   expect(configuration.reachabilityShouldRun()).toBe(false);
+});
+
+it('reads the state again when the app returns from the background', () => {
+  createNetInfoMonitor();
+  const [, notifyAppState] = AppState.addEventListener.mock.lastCall;
+
+  ['background', 'active'].forEach(notifyAppState);
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from '@/services/NetworkMonitor';
 
@@ -15,6 +16,11 @@ export function createNetInfoMonitor(): NetworkMonitor {
     if (isConnected === isOnline) return;
     isOnline = isConnected;
     listeners.forEach((listener) => listener());
+  });
+
+  // iOS does not deliver a change that happened while the app was suspended.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
 
   return {
