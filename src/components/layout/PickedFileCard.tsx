@@ -22,8 +22,8 @@ interface PickedFileCardProps {
 function formatFileSize(byteCount: number): string {
   const kilobytes = Math.ceil(byteCount / KILOBYTE);
   return kilobytes < KILOBYTE
-    ? `${formatNumber(kilobytes)} KB`
-    : `${(kilobytes / KILOBYTE).toFixed(1)} MB`;
+    ? `${formatNumber(kilobytes)}\u00A0KB`
+    : `${(kilobytes / KILOBYTE).toFixed(1)}\u00A0MB`;
 }
 
 export function PickedFileCard({
