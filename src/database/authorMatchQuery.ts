@@ -1,6 +1,7 @@
 import type { SearchTerm } from '@/domain/searchText';
 import type { SqlReader } from '@/services/SqlDatabase';
 
+import { createRowScope } from './rowScope';
 import { createMatchExpression } from './searchExpression';
 import type { MatchQuery } from './searchRepository';
 import { countRows } from './sql';
@@ -20,7 +21,7 @@ function createAuthorExpression(terms: readonly SearchTerm[]): string {
  */
 export async function createAuthorMatchQuery(
   reader: SqlReader,
-  { type, terms, scope = { sql: 'TRUE', parameters: [] } }: MatchQuery,
+  { type, terms, scopes }: MatchQuery,
 ): Promise<MatchQuery | null> {
   if (terms.length < 2 || (type !== 'note' && type !== 'quote')) return null;
 
@@ -33,12 +34,9 @@ export async function createAuthorMatchQuery(
   }
   if (authorTerms.length === 0 || otherTerms.length === 0) return null;
 
-  return {
-    type,
-    terms: otherTerms,
-    scope: {
-      sql: `${MATCHING_BOOK_CONDITION} AND ${scope.sql}`,
-      parameters: [createAuthorExpression(authorTerms), ...scope.parameters],
-    },
-  };
+  const authorScope = createRowScope(type, {
+    sql: MATCHING_BOOK_CONDITION,
+    parameters: [createAuthorExpression(authorTerms)],
+  });
+  return { type, terms: otherTerms, scopes: [authorScope, ...scopes] };
 }

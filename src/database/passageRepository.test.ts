@@ -1,6 +1,7 @@
+import type { Quote } from '@/domain/records';
 import { parseSearchQuery } from '@/domain/searchText';
 import { buildBook, buildNote, buildQuote } from '@test/builders';
-import { createSeededDatabase } from '@test/fakes/inMemoryDatabase';
+import { createSeededDatabase, seedRecords } from '@test/fakes/inMemoryDatabase';
 
 import type { Database } from './Database';
 import {
@@ -8,6 +9,7 @@ import {
   listPassageBooks,
   listPassages,
   listPassageTags,
+  type PassageCounts,
   type PassageFilter,
 } from './passageRepository';
 
@@ -63,6 +65,29 @@ describe('countPassages', () => {
   it('counts visible passages and their books', async () => {
     const counts = await countPassages(database, { type: 'quote' });
     expect(counts).toEqual({ passageCount: 3, bookCount: 2 });
+  });
+
+  it('counts within a filter', async () => {
+    const counts = await countPassages(database, { type: 'quote', tags: ['sea'] });
+    expect(counts).toEqual({ passageCount: 2, bookCount: 1 });
+  });
+
+  it.each<[string, Partial<Quote>[], PassageCounts]>([
+    ['an edit', [{ text: 'edited' }], { passageCount: 2, bookCount: 2 }],
+    ['a move', [{ bookId: moonBook.id }], { passageCount: 2, bookCount: 1 }],
+    ['a deletion', [{ deleted: true }], { passageCount: 1, bookCount: 1 }],
+    [
+      'a repeated deletion',
+      [{ deleted: true }, { deleted: true }],
+      { passageCount: 1, bookCount: 1 },
+    ],
+    ['a restore', [{ deleted: true }, { deleted: false }], { passageCount: 2, bookCount: 2 }],
+  ])('stays exact after %s', async (_name, edits, expected) => {
+    const quote = buildQuote({ bookId: saltBook.id });
+    const otherQuote = buildQuote({ bookId: moonBook.id });
+    const editedDatabase = await createSeededDatabase([saltBook, moonBook, quote, otherQuote]);
+    for (const edit of edits) await seedRecords(editedDatabase, [{ ...quote, ...edit }]);
+    expect(await countPassages(editedDatabase, { type: 'quote' })).toEqual(expected);
   });
 });
 

@@ -1,3 +1,4 @@
+import { createLabelKey } from '@/domain/labels';
 import type { AnnotationType, AnnotationWithBook, BookSummary } from '@/domain/records';
 import type { SearchTerm } from '@/domain/searchText';
 import type { SqlReader } from '@/services/SqlDatabase';
@@ -5,9 +6,10 @@ import type { SqlReader } from '@/services/SqlDatabase';
 import { attachBooks } from './annotationRepository';
 import { MATCHING_BOOK_CONDITION } from './authorMatchQuery';
 import { getBookSummariesById } from './bookRepository';
-import { createLabelCondition, type LabelCount, type SqlCondition } from './labelRepository';
+import type { LabelCount, SqlCondition } from './labelRepository';
 import { selectRecords } from './readRecords';
 import { TABLE_NAMES } from './recordRows';
+import { createRowScope, type RowScope } from './rowScope';
 import { createMatchExpression } from './searchExpression';
 import type { PageRange } from './sql';
 
@@ -30,26 +32,46 @@ export interface BookWithPassageCount {
   passageCount: number;
 }
 
-/**
- * Sync can deliver a passage before its book; it is hidden until the book arrives. The unary plus
- * stops SQLite from choosing the bookId index, which would sort every row to read one page.
- */
-export const VISIBLE_PASSAGE_CONDITION =
-  'deleted = 0 AND +bookId IN (SELECT id FROM books WHERE NOT deleted)';
+/** Sync can deliver a passage before its book; it is hidden until the book arrives. */
+function createVisibleScope(type: AnnotationType): RowScope {
+  // ORDER BY lets SQLite merge the two indexes instead of building a temporary table.
+  return {
+    sql: `NOT IN (SELECT rowId FROM ${TABLE_NAMES[type]} WHERE bookId IN (
+      SELECT bookId FROM passageCounts WHERE recordType = ? AND passageCount > 0
+      EXCEPT SELECT id FROM books WHERE NOT deleted ORDER BY 1))`,
+    parameters: [type],
+  };
+}
 
+function isNarrowed({ isFavoriteOnly, bookId, tags = [] }: PassageFilter): boolean {
+  return isFavoriteOnly === true || bookId !== undefined || tags.length > 0;
+}
+
+/** A condition on the table of `type`. */
 export function createPassageCondition({
   type,
   isFavoriteOnly,
   bookId,
   tags = [],
 }: PassageFilter): SqlCondition {
-  const conditions = tags.map((tag) => createLabelCondition(type, 'tag', tag));
+  const conditions: SqlCondition[] = tags.map((tag) => ({
+    sql: `+rowId IN (SELECT recordRowId FROM labels WHERE kind = 'tag' AND key = ? AND recordType = ?)`,
+    parameters: [createLabelKey(tag), type],
+  }));
   if (isFavoriteOnly) conditions.push({ sql: 'favorite = 1', parameters: [] });
   if (bookId !== undefined) conditions.push({ sql: 'bookId = ?', parameters: [bookId] });
+  const visibleScope = createVisibleScope(type);
+  conditions.push({ ...visibleScope, sql: `deleted = 0 AND rowId ${visibleScope.sql}` });
   return {
-    sql: [...conditions.map(({ sql }) => sql), VISIBLE_PASSAGE_CONDITION].join(' AND '),
+    sql: conditions.map(({ sql }) => sql).join(' AND '),
     parameters: conditions.flatMap(({ parameters }) => parameters),
   };
+}
+
+export function createPassageScope(filter: PassageFilter): RowScope {
+  return isNarrowed(filter)
+    ? createRowScope(filter.type, createPassageCondition(filter))
+    : createVisibleScope(filter.type);
 }
 
 /** Lists the newest first, or in page order when `filter` has a bookId. */
@@ -72,26 +94,38 @@ export async function listPassages(
   return attachBooks(reader, annotations);
 }
 
+function createCountStatement(filter: PassageFilter): SqlCondition {
+  if (!isNarrowed(filter)) {
+    return {
+      sql: `SELECT IFNULL(SUM(passageCount), 0) AS passageCount, COUNT(*) AS bookCount
+            FROM books CROSS JOIN passageCounts ON recordType = ? AND bookId = id
+            WHERE NOT deleted AND passageCount > 0`,
+      parameters: [filter.type],
+    };
+  }
+  const { sql, parameters } = createPassageCondition(filter);
+  return {
+    sql: `SELECT COUNT(*) AS passageCount, COUNT(DISTINCT bookId) AS bookCount
+          FROM ${TABLE_NAMES[filter.type]} WHERE ${sql}`,
+    parameters,
+  };
+}
+
 export async function countPassages(
   reader: SqlReader,
   filter: PassageFilter,
 ): Promise<PassageCounts> {
-  const { sql, parameters } = createPassageCondition(filter);
-  const [counts] = await reader.query<PassageCounts>(
-    `SELECT COUNT(*) AS passageCount, COUNT(DISTINCT bookId) AS bookCount
-     FROM ${TABLE_NAMES[filter.type]} WHERE ${sql}`,
-    parameters,
-  );
+  const { sql, parameters } = createCountStatement(filter);
+  const [counts] = await reader.query<PassageCounts>(sql, parameters);
   return counts ?? { passageCount: 0, bookCount: 0 };
 }
 
 /** Lists the tags on the passages that pass `filter`, most used first. */
 export function listPassageTags(reader: SqlReader, filter: PassageFilter): Promise<LabelCount[]> {
-  const { sql, parameters } = createPassageCondition(filter);
+  const { sql, parameters } = createPassageScope(filter);
   return reader.query<LabelCount>(
     `SELECT MIN(name) AS name, COUNT(*) AS recordCount FROM labels
-     WHERE recordType = ?
-       AND +recordRowId IN (SELECT rowId FROM ${TABLE_NAMES[filter.type]} WHERE ${sql})
+     WHERE recordType = ? AND +recordRowId ${sql}
      GROUP BY key ORDER BY recordCount DESC, key`,
     [filter.type, ...parameters],
   );

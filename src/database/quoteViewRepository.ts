@@ -2,8 +2,10 @@ import type { AnnotationWithBook, Quote } from '@/domain/records';
 
 import { attachBooks } from './annotationRepository';
 import type { Transaction } from './Database';
-import { VISIBLE_PASSAGE_CONDITION } from './passageRepository';
+import { createPassageCondition } from './passageRepository';
 import { selectRecords } from './readRecords';
+
+const SAMPLE_SIZE = 50;
 
 export function recordQuoteView(transaction: Transaction, quoteId: string): Promise<void> {
   return transaction.run('REPLACE INTO quoteViews SELECT rowId, ? FROM quotes WHERE id = ?', [
@@ -24,16 +26,23 @@ export async function findLeastRecentlyViewedQuote(
   transaction: Transaction,
   { createdBefore, currentQuoteId }: LeastRecentlyViewedOptions,
 ): Promise<AnnotationWithBook<Quote> | null> {
+  const { sql, parameters } = createPassageCondition({ type: 'quote' });
+  // A random sample nearly always has an old, unviewed quote, and COALESCE then skips the scan.
   const quotes = await selectRecords(
     transaction,
     'quote',
-    `WHERE rowId = (
-       SELECT quotes.rowId FROM quotes LEFT JOIN quoteViews ON quoteRowId = quotes.rowId
-       WHERE ${VISIBLE_PASSAGE_CONDITION}
-       ORDER BY quotes.rowId IS (SELECT rowId FROM quotes WHERE id = ?),
-         COALESCE(viewedAt, IIF(createdAt < ?, 0, createdAt)), random()
-       LIMIT 1)`,
-    [currentQuoteId, createdBefore],
+    `WHERE rowId = COALESCE(
+       (SELECT rowId FROM quotes
+        WHERE rowId IN (SELECT 1 + abs(random() % (SELECT MAX(rowId) FROM quotes))
+                        FROM quotes LIMIT ${SAMPLE_SIZE})
+          AND ${sql} AND +createdAt < ? AND rowId NOT IN (SELECT quoteRowId FROM quoteViews)
+        ORDER BY random() LIMIT 1),
+       (SELECT rowId FROM quotes LEFT JOIN quoteViews ON quoteRowId = rowId
+        WHERE ${sql}
+        ORDER BY rowId IS (SELECT rowId FROM quotes WHERE id = ?),
+          COALESCE(viewedAt, IIF(createdAt < ?, 0, createdAt)), random()
+        LIMIT 1))`,
+    [...parameters, createdBefore, ...parameters, currentQuoteId, createdBefore],
   );
   const [quote] = await attachBooks(transaction, quotes);
   return quote ?? null;

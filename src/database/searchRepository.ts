@@ -15,6 +15,7 @@ import type { SqlCondition } from './labelRepository';
 import { selectRecords } from './readRecords';
 import { SEARCH_TABLE_NAMES, type IndexedType } from './recordIndexes';
 import { TABLE_NAMES } from './recordRows';
+import { createRowScope, type RowScope } from './rowScope';
 import { createMatchExpression, createRankingExpression } from './searchExpression';
 import { countRows, type PageRange } from './sql';
 
@@ -31,11 +32,18 @@ const SEARCH_INDEXES: Record<SearchableType, { table: string; weights: number[] 
   crossRef: { table: SEARCH_TABLE_NAMES.crossRef, weights: [1] },
 };
 
+/** Sync can deliver a cross-reference before its books; it is hidden until both arrive. */
+export const VISIBLE_CROSS_REF_SCOPE = createRowScope('crossRef', {
+  sql: `EXISTS (SELECT 1 FROM books WHERE id = fromBookId AND NOT deleted)
+    AND EXISTS (SELECT 1 FROM books WHERE id = toBookId AND NOT deleted)`,
+  parameters: [],
+});
+
 export interface MatchQuery {
   type: SearchableType;
   terms: readonly SearchTerm[];
-  /** A condition on the table of `type` that limits which records are searched. */
-  scope?: SqlCondition;
+  /** Only the records that are in every one of these are searched. */
+  scopes: RowScope[];
 }
 
 export interface MatchPage {
@@ -51,21 +59,20 @@ export interface CrossRefWithBooks {
   otherBook: BookSummary;
 }
 
-/** Its parameters are an FTS5 expression, then those of `scope`. */
-function createFromClause({ type, scope }: MatchQuery): string {
+function createFromClause({ type, scopes }: MatchQuery, expression: string): SqlCondition {
   const { table } = SEARCH_INDEXES[type];
   // The unary plus stops SQLite from running the full-text query once for each rowid in scope.
-  const scopeClause = scope
-    ? `AND +rowid IN (SELECT rowId FROM ${TABLE_NAMES[type]} WHERE ${scope.sql})`
-    : '';
-  return `FROM ${table} WHERE ${table} MATCH ? ${scopeClause}`;
+  const scopeClauses = scopes.map(({ sql }) => `AND +rowid ${sql}`);
+  return {
+    sql: `FROM ${table} WHERE ${table} MATCH ? ${scopeClauses.join(' ')}`,
+    parameters: [expression, ...scopes.flatMap(({ parameters }) => parameters)],
+  };
 }
 
 async function countMatches(reader: SqlReader, query: MatchQuery): Promise<number> {
-  const { terms, scope } = query;
-  if (terms.length === 0) return 0;
-  const parameters = [createMatchExpression(terms), ...(scope?.parameters ?? [])];
-  return countRows(reader, createFromClause(query), parameters);
+  if (query.terms.length === 0) return 0;
+  const { sql, parameters } = createFromClause(query, createMatchExpression(query.terms));
+  return countRows(reader, sql, parameters);
 }
 
 /** Orders by relevance, or by last added when there are over MAX_RANKED_MATCH_COUNT matches. */
@@ -77,14 +84,15 @@ export async function findMatches(
   const totalCount = await countMatches(reader, query);
   if (totalCount === 0) return { totalCount, rowIds: [] };
 
-  const { type, terms, scope } = query;
+  const { type, terms } = query;
   const { table, weights } = SEARCH_INDEXES[type];
   const isRanked = totalCount <= MAX_RANKED_MATCH_COUNT;
   const expression = isRanked ? createRankingExpression(terms) : createMatchExpression(terms);
   const order = isRanked ? `bm25(${table}, ${weights.join(', ')}), rowid DESC` : 'rowid DESC';
+  const { sql, parameters } = createFromClause(query, expression);
   const rows = await reader.query<{ rowId: number }>(
-    `SELECT rowid AS rowId ${createFromClause(query)} ORDER BY ${order} LIMIT ? OFFSET ?`,
-    [expression, ...(scope?.parameters ?? []), page.limit, page.offset],
+    `SELECT rowid AS rowId ${sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
+    [...parameters, page.limit, page.offset],
   );
   return { totalCount, rowIds: rows.map((row) => row.rowId) };
 }

@@ -74,6 +74,16 @@ describe('ensureDailyQuote', () => {
     expect(await readQuoteId()).toBe(unopenedQuote.id);
   });
 
+  it('skips quotes whose book has not arrived', async () => {
+    const quote = buildOldQuote();
+    const hiddenQuotes = Array.from({ length: 20 }, () => ({
+      ...buildOldQuote(),
+      bookId: 'absent',
+    }));
+    const { readQuoteId } = await createNotebook([...hiddenQuotes, quote]);
+    expect(await readQuoteId()).toBe(quote.id);
+  });
+
   it('drops the quote once it is deleted', async () => {
     const { database, readQuoteId } = await createNotebook([buildOldQuote()]);
     await readQuoteId();

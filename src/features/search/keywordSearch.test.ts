@@ -88,6 +88,21 @@ describe('matching', () => {
     );
   });
 
+  it('counts no quote whose book has not arrived, however many there are', async () => {
+    const hiddenQuotes = Array.from({ length: 30 }, () =>
+      buildQuote({ bookId: 'absent', text: 'tide' }),
+    );
+    const records = [...buildQuotes(['the tide was high']), ...hiddenQuotes];
+    expect(await searchRecords(records, 'tide')).toMatchObject([
+      { totalCount: 1, results: [{ excerpt: { text: 'the tide was high' } }] },
+    ]);
+  });
+
+  it('leaves out a cross-reference whose other book has not arrived', async () => {
+    const crossRef = buildCrossRef({ fromBookId: bookId, toBookId: 'absent', comment: 'tide' });
+    expect(await searchRecords([crossRef], 'tide')).toEqual([]);
+  });
+
   it('searches only the given book in searchBook', async () => {
     const otherBook = buildBook();
     const otherQuote = buildQuote({ bookId: otherBook.id, text: 'salt elsewhere' });

@@ -1,7 +1,8 @@
 import { createAuthorMatchQuery } from '@/database/authorMatchQuery';
-import { createPassageCondition, type PassageFilter } from '@/database/passageRepository';
+import { createPassageScope, type PassageFilter } from '@/database/passageRepository';
 import {
   findMatches,
+  VISIBLE_CROSS_REF_SCOPE,
   type MatchPage,
   type MatchQuery,
   type SearchableType,
@@ -27,14 +28,25 @@ const BOOK_GROUP_ORDER = ['note', 'quote'] as const;
 /** The last group hides no other below it, so it shows more than PREVIEW_RESULT_COUNT. */
 export const LAST_GROUP_RESULT_COUNT = 20;
 
-export function createMatchQuery(type: SearchableType, query: string): MatchQuery {
-  // The index holds the ISBN-13 without hyphens.
-  const isbn = type === 'book' ? parseIsbn(query) : null;
-  return { type, terms: parseSearchQuery(isbn?.isbn13 ?? query) };
+export function createPassageMatchQuery(filter: PassageFilter, query: string): MatchQuery {
+  return {
+    type: filter.type,
+    terms: parseSearchQuery(query),
+    scopes: [createPassageScope(filter)],
+  };
 }
 
-export function createPassageMatchQuery(filter: PassageFilter, query: string): MatchQuery {
-  return { ...createMatchQuery(filter.type, query), scope: createPassageCondition(filter) };
+export function createMatchQuery(type: SearchableType, query: string): MatchQuery {
+  switch (type) {
+    case 'book':
+      // The index holds the ISBN-13 without hyphens.
+      return { type, terms: parseSearchQuery(parseIsbn(query)?.isbn13 ?? query), scopes: [] };
+    case 'crossRef':
+      return { type, terms: parseSearchQuery(query), scopes: [VISIBLE_CROSS_REF_SCOPE] };
+    case 'note':
+    case 'quote':
+      return createPassageMatchQuery({ type }, query);
+  }
 }
 
 interface KeywordMatches extends MatchPage {
@@ -71,9 +83,7 @@ async function readGroup(
 ): Promise<SearchGroup> {
   const rowIds = matches.rowIds.slice(0, resultCount);
   const results = await readHighlightedResults(reader, { ...matches, rowIds });
-  // A match whose book has not arrived by sync yet has no result.
-  const hiddenCount = rowIds.length - results.length;
-  return { type: matches.query.type, totalCount: matches.totalCount - hiddenCount, results };
+  return { type: matches.query.type, totalCount: matches.totalCount, results };
 }
 
 async function searchGroups(reader: SqlReader, queries: MatchQuery[]): Promise<SearchGroup[]> {

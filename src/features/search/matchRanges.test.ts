@@ -53,7 +53,7 @@ describe('findMatchRanges', () => {
       fc.asyncProperty(multilingualQuery.map(parseSearchQuery), async (terms) => {
         fc.pre(terms.length > 0);
         const page = { offset: 0, limit: texts.length };
-        const { rowIds } = await findMatches(database, { type: 'note', terms }, page);
+        const { rowIds } = await findMatches(database, { type: 'note', terms, scopes: [] }, page);
         const highlightedRowIds = texts.flatMap((text, index) =>
           terms.every((term) => findMatchRanges(text, [term]).length > 0) ? [index + 1] : [],
         );
