@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isSameValue } from '@/domain/changedFields';
 import {
   chipsInputSchema,
   createChipsInput,
@@ -61,7 +62,7 @@ export function changeDraft(
   const input = { ...draft.input, ...changes };
   // A quote whose scanned text was erased no longer has the origin "ocr".
   if (input.text === '') input.origin = draft.initialInput.origin;
-  return JSON.stringify(input) === JSON.stringify(draft.initialInput) ? null : { ...draft, input };
+  return isSameValue(input, draft.initialInput) ? null : { ...draft, input };
 }
 
 export function convertToAnnotationFields(input: AnnotationInput): AnnotationFields {
@@ -72,18 +73,6 @@ export function convertToAnnotationFields(input: AnnotationInput): AnnotationFie
     tags: resolveChipsInput(input.tags),
     comment: trimToNull(input.comment),
   };
-}
-
-export function pickChangedFields({
-  initialInput,
-  input,
-}: AnnotationDraft): Partial<AnnotationFields> {
-  const initialFields = convertToAnnotationFields(initialInput);
-  const fields = convertToAnnotationFields(input);
-  const changedNames = annotationInputSchema
-    .keyof()
-    .options.filter((name) => JSON.stringify(fields[name]) !== JSON.stringify(initialFields[name]));
-  return Object.fromEntries(changedNames.map((name) => [name, fields[name]]));
 }
 
 export function validateAnnotationInput(

@@ -59,11 +59,14 @@ describe('after a remote edit', () => {
     expect(await listLiveQuotes()).toMatchObject([{ id: quote.id, text: 'Local' }]);
   });
 
-  it.each(['text', 'comment'])('keeps the replaced %s in a conflict copy', async (field) => {
-    await seedRecords(database, [{ ...quote, [field]: 'Remote' }]);
-    await saveChanges({ [field]: 'Local' });
-    expect(await listConflictCopies()).toMatchObject([{ [field]: 'Remote', deleted: true }]);
-  });
+  it.each(['text', 'comment', 'location'])(
+    'keeps the replaced %s in a conflict copy',
+    async (field) => {
+      await seedRecords(database, [{ ...quote, [field]: 'Remote' }]);
+      await saveChanges({ [field]: 'Local' });
+      expect(await listConflictCopies()).toMatchObject([{ [field]: 'Remote', deleted: true }]);
+    },
+  );
 
   it('makes no conflict copy when both sides wrote the same text', async () => {
     await seedRecords(database, [{ ...quote, text: 'Corrected' }]);

@@ -7,12 +7,17 @@ import { createInMemoryDatabase } from '@test/fakes/inMemoryDatabase';
 import { updateBook } from './saveBookForm';
 
 /** Saves `changes` from a form that opened before `storedChanges`. Returns every stored book. */
-async function saveAfterChanges(storedChanges: Partial<Book>, changes: Partial<Book>) {
-  const openedBook = buildBook({ status: 'reading' });
+async function saveAfterChanges(
+  storedChanges: Partial<Book>,
+  changes: Partial<Book>,
+  otherBooks: Book[] = [],
+) {
+  const openedBook = buildBook({ title: 'Opened', status: 'reading', year: 1931 });
+  const storedBooks = [{ ...openedBook, ...storedChanges }, ...otherBooks];
   const database = await createInMemoryDatabase({ installId: 'device-a' });
   await database.runTransaction(async (transaction) => {
-    await storeRecords(transaction, [{ ...openedBook, ...storedChanges }], { isPending: false });
-    await updateBook(transaction, openedBook, changes);
+    await storeRecords(transaction, storedBooks, { isPending: false });
+    await updateBook(transaction, { ...openedBook, coverPath: null }, changes);
   });
   return selectRecords(database, 'book', 'ORDER BY rowId');
 }
@@ -34,6 +39,39 @@ describe('updateBook', () => {
     const books = await saveAfterChanges({ title: 'Looked up' }, { title: 'Mine' });
 
     expect(books).toMatchObject([{ title: 'Mine' }]);
+  });
+
+  it('keeps no copy when another device changed a different field', async () => {
+    const books = await saveAfterChanges(
+      { tags: ['sea'], updatedBy: 'device-b' },
+      { title: 'Mine' },
+    );
+
+    expect(books).toMatchObject([{ title: 'Mine', tags: ['sea'] }]);
+  });
+
+  it('changes the surviving book after a merge', async () => {
+    const survivor = buildBook();
+
+    const books = await saveAfterChanges(
+      { deleted: true, deletionReason: 'merge', mergedIntoId: survivor.id },
+      { rating: 4 },
+      [survivor],
+    );
+
+    expect(books).toMatchObject([{ deleted: true }, { id: survivor.id, rating: 4 }]);
+  });
+
+  it('adds the book again after a purge', async () => {
+    const books = await saveAfterChanges(
+      { deleted: true, deletionReason: 'user', purged: true, title: '', year: null },
+      { rating: 4 },
+    );
+
+    expect(books).toMatchObject([
+      { purged: true },
+      { deleted: false, title: 'Opened', year: 1931, rating: 4 },
+    ]);
   });
 
   it('records the date when a book that was being read is finished', async () => {

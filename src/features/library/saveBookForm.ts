@@ -1,11 +1,10 @@
-import { restoreBooks } from '@/database/bookDeletion';
 import type { Transaction } from '@/database/Database';
 import { getRecord } from '@/database/readRecords';
-import { createRecordKeys, editRecord, saveRecords } from '@/database/writeRecords';
+import { createRecordKeys, saveRecords } from '@/database/writeRecords';
 import { createBookContent } from '@/domain/recordContent';
-import type { Book } from '@/domain/records';
-import { createConflictCopy, hasDisplacedText } from '@/features/sync/engine/conflicts';
+import type { Book, BookSummary } from '@/domain/records';
 
+import { ensureLiveBook, saveEditorChanges } from './editorWrites';
 import { createStatusChange } from './statusChange';
 
 /** Resolves to the id of the new book. */
@@ -28,25 +27,23 @@ function createStatusFields(book: Book, changes: Partial<Book>, now: number): Pa
   return book.status === 'pendingLookup' && changes.isbn13 === null ? { status: 'want' } : {};
 }
 
-/** `openedBook` is the book as it was when the form opened. */
+/**
+ * `openedBook` is the book as it was when the form opened. Resolves to the id of the book that took
+ * the changes, which differs after a merge or a purge.
+ */
 export async function updateBook(
   transaction: Transaction,
-  openedBook: Book,
+  openedBook: Book & BookSummary,
   changes: Partial<Book>,
-): Promise<void> {
-  const bookId = openedBook.id;
-  if (Object.keys(changes).length === 0) return;
-  // Another device may have deleted the book while the form was open.
-  await restoreBooks(transaction, [bookId]);
+): Promise<string> {
+  if (Object.keys(changes).length === 0) return openedBook.id;
+  const bookId = await ensureLiveBook(transaction, openedBook);
   const book = await getRecord(transaction, 'book', bookId);
   if (!book) throw new Error(`book with id ${bookId} does not exist`);
 
-  // Text that another device saved since the form opened goes to Recently deleted.
-  const hasRemoteText =
-    book.updatedBy !== transaction.installId && hasDisplacedText(book, openedBook);
-  if (hasRemoteText && hasDisplacedText(book, { ...book, ...changes })) {
-    await saveRecords(transaction, [createConflictCopy(book)], 'reader');
-  }
+  // What a lookup on this device filled in meanwhile needs no conflict copy.
+  const openedFields = book.updatedBy === transaction.installId ? book : openedBook;
   const statusFields = createStatusFields(book, changes, transaction.getNow());
-  await editRecord(transaction, 'book', bookId, { ...changes, ...statusFields });
+  await saveEditorChanges(transaction, book, openedFields, { ...changes, ...statusFields });
+  return bookId;
 }
