@@ -11,7 +11,8 @@ const LACKS_COVER = "deleted = 0 AND coverSource = 'auto' AND cachedCoverPath IS
 // A stored coverUri came from a provider, so downloading it tells that provider no new ISBN.
 const IS_COVER_QUEUED =
   "(coverState IS 'requested' OR (coverState IS NULL AND coverUri IS NOT NULL))";
-const NEEDS_COVER_CONSENT = '(coverState IS NULL AND coverUri IS NULL AND isbn13 IS NOT NULL)';
+const NEEDS_COVER_CONSENT = `(coverState IS 'cancelled'
+  OR (coverState IS NULL AND coverUri IS NULL AND isbn13 IS NOT NULL))`;
 const IS_IN_IMPORT_JOB = 'importJobId IS IFNULL(?, importJobId)';
 
 export interface DetailsTask {
@@ -20,7 +21,8 @@ export interface DetailsTask {
 }
 
 export interface CoverTask extends Pick<Book, 'id' | 'isbn13' | 'coverUri'> {
-  coverState: 'requested' | null;
+  /** Null when no ISBN may be sent to the providers. */
+  coverIsbn13: string | null;
 }
 
 /** Counts of the books that have no cover. */
@@ -51,7 +53,8 @@ export function listCoverTasks(
   limit: number,
 ): Promise<CoverTask[]> {
   return reader.query(
-    `SELECT id, isbn13, coverUri, coverState FROM books INDEXED BY books_withoutCover
+    `SELECT id, isbn13, coverUri, IIF(coverState = 'requested', coverIsbn13, NULL) AS coverIsbn13
+     FROM books INDEXED BY books_withoutCover
      WHERE ${LACKS_COVER} AND ${IS_COVER_QUEUED} AND id NOT IN ${JSON_LIST}
      ORDER BY createdAt DESC LIMIT ?`,
     [JSON.stringify(excludedBookIds), limit],
@@ -65,12 +68,15 @@ export function markIsbnUnknown(transaction: Transaction, bookId: string): Promi
   );
 }
 
-/** Allows the book's ISBN to be sent to the providers for a cover. */
-export async function requestCover(transaction: Transaction, bookId: string): Promise<void> {
+/** Allows `isbn13` to be sent to the providers to find the book's cover. */
+export async function requestCover(
+  transaction: Transaction,
+  bookId: string,
+  isbn13: string,
+): Promise<void> {
   await transaction.run(
-    `UPDATE books SET coverState = 'requested'
-     WHERE id = ? AND isbn13 IS NOT NULL AND ${LACKS_COVER}`,
-    [bookId],
+    `UPDATE books SET coverState = 'requested', coverIsbn13 = ? WHERE id = ? AND ${LACKS_COVER}`,
+    [isbn13, bookId],
   );
   transaction.markChanged('library');
 }
@@ -81,7 +87,7 @@ export async function requestMissingCovers(
   importJobId: string | null,
 ): Promise<void> {
   await transaction.run(
-    `UPDATE books SET coverState = 'requested'
+    `UPDATE books SET coverState = 'requested', coverIsbn13 = IFNULL(isbn13, coverIsbn13)
      WHERE ${LACKS_COVER} AND ${NEEDS_COVER_CONSENT} AND ${IS_IN_IMPORT_JOB}`,
     [importJobId],
   );
@@ -89,7 +95,9 @@ export async function requestMissingCovers(
 }
 
 export async function cancelCoverRequests(transaction: Transaction): Promise<void> {
-  await transaction.run("UPDATE books SET coverState = NULL WHERE coverState = 'requested'");
+  await transaction.run(
+    `UPDATE books SET coverState = 'cancelled' WHERE ${LACKS_COVER} AND ${IS_COVER_QUEUED}`,
+  );
   transaction.markChanged('library');
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isSameValue } from '@/domain/changedFields';
 import { chipItemsSchema, createChipsInput } from '@/domain/chipsInput';
 import { describeLengthLimit, formatYear } from '@/domain/formatting';
 import { INVALID_ISBN_MESSAGE, parseIsbn } from '@/domain/isbn';
@@ -66,10 +67,6 @@ export function convertToBookFields({ isbn, ...fields }: Partial<BookFormValues>
   return { ...fields, isbn13: isbn?.isbn13 ?? null, isbn10: isbn?.isbn10 ?? null };
 }
 
-export function isSameInput<Input>(first: Input, second: Input): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
-}
-
 /** Keeps the values whose input the reader changed, so a save never reverts another write. */
 export function pickChangedValues(
   values: BookFormValues,
@@ -78,6 +75,6 @@ export function pickChangedValues(
 ): Partial<BookFormValues> {
   const changedNames = bookFormSchema
     .keyof()
-    .options.filter((name) => !isSameInput(input[name], initialInput[name]));
+    .options.filter((name) => !isSameValue(input[name], initialInput[name]));
   return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
 }

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import type { Database } from '@/database/Database';
 import type { Book } from '@/domain/records';
 import { buildBook } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { SAMPLE_CODES } from '@test/fakes/sampleCodes';
-import { fillField, pressButton, renderApp } from '@test/renderApp';
+import { fillField, pressButton, renderApp, waitUntilGone } from '@test/renderApp';
 import { buildPendingBook, listStoredBooks } from '@test/scanning';
 
 const TITLE_FIELD = 'Title (required)';
@@ -28,6 +29,14 @@ async function openEditForm(book: Book, { isOnline = true } = {}) {
 async function saveForm() {
   await pressButton('Save');
   await screen.findByText('No notes yet');
+}
+
+function waitForFetchedCover(database: Database) {
+  return waitFor(async () =>
+    expect(await listStoredBooks(database)).toMatchObject([
+      { coverSource: 'auto', coverUri: expect.any(String) },
+    ]),
+  );
 }
 
 describe('an ISBN in the form', () => {
@@ -58,6 +67,39 @@ describe('an ISBN in the form', () => {
     await fillField('ISBN', SAMPLE_CODES.tier3);
 
     expect(await screen.findByDisplayValue('A Winter Almanac')).toBeOnTheScreen();
+  });
+
+  it('clears the details of an earlier ISBN when no tier knows it', async () => {
+    await openAddForm();
+    await fillField('ISBN', SAMPLE_CODES.tier2);
+    await screen.findByDisplayValue('Larkspur Press');
+
+    await fillField('ISBN', SAMPLE_CODES.unknown);
+
+    await waitFor(() => expect(screen.getByLabelText('Publisher')).toHaveDisplayValue(''));
+  });
+
+  it('keeps a typed title that equals the title of an earlier ISBN', async () => {
+    await openAddForm();
+    await fillField(TITLE_FIELD, 'The Glass Meridian');
+    await fillField('ISBN', SAMPLE_CODES.tier2);
+    await screen.findByDisplayValue('Larkspur Press');
+
+    await fillField('ISBN', SAMPLE_CODES.tier3);
+    await screen.findByDisplayValue('Heron Books');
+
+    expect(screen.getByLabelText(TITLE_FIELD)).toHaveDisplayValue('The Glass Meridian');
+  });
+
+  it('gets its cover back after Remove cover', async () => {
+    const { database } = await openAddForm();
+    await fillField('ISBN', SAMPLE_CODES.tier2);
+    await pressButton('Remove cover');
+
+    await pressButton('Fetch the cover');
+    await saveForm();
+
+    expect(await listStoredBooks(database)).toMatchObject([{ coverUri: expect.any(String) }]);
   });
 
   it('does not replace a cover that the reader chose', async () => {
@@ -106,6 +148,31 @@ describe('a suggested title', () => {
       { title: 'Middlemarch', authors: ['George Eliot'], isbn13: null },
     ]);
   });
+
+  it('gets its cover on reconnect when it was saved offline', async () => {
+    const { services, database } = await openAddForm();
+    act(() => services.networkMonitor.setOnline(false));
+    await fillField(TITLE_FIELD, 'middlem');
+    await pressButton(/^Middlemarch, George Eliot/);
+    await saveForm();
+
+    act(() => services.networkMonitor.setOnline(true));
+
+    await waitForFetchedCover(database);
+  });
+
+  it('gives no cover to a book whose title is then replaced', async () => {
+    const { database } = await openAddForm();
+    await fillField(TITLE_FIELD, 'middlem');
+    await pressButton(/^Middlemarch, George Eliot/);
+    await screen.findByText('Remove cover');
+
+    await fillField(TITLE_FIELD, 'Romola');
+    await waitUntilGone('Remove cover');
+    await saveForm();
+
+    expect(await listStoredBooks(database)).toMatchObject([{ coverUri: null }]);
+  });
 });
 
 describe('a stored book', () => {
@@ -130,6 +197,17 @@ describe('a stored book', () => {
     expect(await listStoredBooks(database)).toMatchObject([
       { coverSource: 'auto', coverUri: expect.any(String) },
     ]);
+  });
+
+  it('gets a cover on reconnect when Fetch the cover followed its removal offline', async () => {
+    const book: Book = { ...importedBook, coverSource: 'user' };
+    const { services, database } = await openEditForm(book, { isOnline: false });
+    await pressButton('Fetch the cover');
+    await saveForm();
+
+    act(() => services.networkMonitor.setOnline(true));
+
+    await waitForFetchedCover(database);
   });
 
   it('keeps the typed title when a reconnect completes it during an edit', async () => {

@@ -3,6 +3,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { Edition } from '@/database/bookIndex';
 import type { LookupResult } from '@/domain/bookMeta';
+import { isSameValue } from '@/domain/changedFields';
 import { parseIsbn } from '@/domain/isbn';
 import type { Book } from '@/domain/records';
 import {
@@ -13,12 +14,7 @@ import {
 import type { CoverQuery, CoverResult } from '@/features/scanner/lookup/coverCache';
 import type { RootStackParamList } from '@/navigation/routes';
 
-import {
-  createBookFormInput,
-  isSameInput,
-  type BookFormInput,
-  type BookFormValues,
-} from '../bookFormSchema';
+import { createBookFormInput, type BookFormInput, type BookFormValues } from '../bookFormSchema';
 
 const DETAIL_NAMES = ['title', 'authors', 'year', 'publisher', 'pages'] as const;
 const EMPTY_INPUT = createBookFormInput();
@@ -30,6 +26,8 @@ export interface Autofill {
   isbn13: string | null;
   detailsLookup: RetryableLookup<LookupResult>;
   coverLookup: RetryableLookup<CoverResult>;
+  /** The ISBN whose cover may still be found, because a lookup is running or has failed. */
+  pendingCoverIsbn13: string | null;
   /** Looks up the ISBN of a stored book, which is otherwise not sent anywhere. */
   requestLookup: () => void;
   applySuggestion: (edition: Edition) => void;
@@ -40,6 +38,10 @@ export function createScanInput(scan: Scan): BookFormInput {
   return createBookFormInput({ ...details, isbn13: scan?.isbn13 });
 }
 
+function isUnfinished({ state }: RetryableLookup<LookupResult | CoverResult>): boolean {
+  return state.kind === 'loading' || state.kind === 'failed';
+}
+
 /** Fills the form from its ISBN or from a suggested title. It never replaces the reader's input. */
 export function useAutofill(
   form: UseFormReturn<BookFormInput, unknown, BookFormValues>,
@@ -48,7 +50,8 @@ export function useAutofill(
 ): Autofill {
   const isbn13 = parseIsbn(useWatch({ control: form.control, name: 'isbn' }))?.isbn13 ?? null;
   const [isRequested, setIsRequested] = useState(book?.status === 'pendingLookup');
-  const [suggestedIsbn13, setSuggestedIsbn13] = useState<string | null>(null);
+  const [suggestion, setSuggestion] = useState<Edition | null>(null);
+  const title = useWatch({ control: form.control, name: 'title' });
   const filledInputRef = useRef(createScanInput(scan));
 
   const detailsLookup = useIsbnLookup(
@@ -62,36 +65,52 @@ export function useAutofill(
       const { meta, tierIndex } = foundResult;
       return { isbn13, coverUrl: meta.coverUrl, skippedProviderCount: tierIndex };
     }
-    return suggestedIsbn13 === null ? null : { isbn13: suggestedIsbn13, coverUrl: null };
+    // After another title is typed, the suggestion's cover would be that of another book.
+    return suggestion?.title === title ? { isbn13: suggestion.isbn13, coverUrl: null } : null;
   }
-  const coverLookup = useCoverLookup(createCoverQuery());
+  const coverQuery = createCoverQuery();
+  const coverLookup = useCoverLookup(coverQuery);
+
+  function getPendingCoverIsbn13(): string | null {
+    if (isUnfinished(detailsLookup)) return isbn13;
+    return coverQuery && isUnfinished(coverLookup) ? coverQuery.isbn13 : null;
+  }
 
   function fillDetails(details: Partial<Book>): void {
     const input = createBookFormInput(details);
     for (const name of DETAIL_NAMES) {
       const value = form.getValues(name);
       const isReplaceable =
-        isSameInput(value, EMPTY_INPUT[name]) || isSameInput(value, filledInputRef.current[name]);
-      if (isReplaceable) form.setValue(name, input[name], { shouldValidate: true });
+        isSameValue(value, EMPTY_INPUT[name]) || isSameValue(value, filledInputRef.current[name]);
+      if (!isReplaceable) continue;
+      form.setValue(name, input[name], { shouldValidate: input[name] !== '' });
+      filledInputRef.current = { ...filledInputRef.current, [name]: input[name] };
     }
-    filledInputRef.current = input;
   }
 
-  const fillFoundDetails = useEffectEvent(fillDetails);
+  const applyLookupResult = useEffectEvent((result: typeof foundResult) => {
+    if (result) fillDetails(result.meta);
+    // What an earlier ISBN filled in describes another book.
+    else if (!suggestion) fillDetails({});
+  });
+  const isMiss = detailsLookup.state.kind === 'notFound' || detailsLookup.state.kind === 'failed';
   useEffect(() => {
-    if (foundResult) fillFoundDetails(foundResult.meta);
-  }, [foundResult]);
+    if (foundResult || isMiss) applyLookupResult(foundResult);
+  }, [foundResult, isMiss]);
 
   return {
     isbn13,
     detailsLookup,
     coverLookup,
+    pendingCoverIsbn13: getPendingCoverIsbn13(),
     requestLookup: () => setIsRequested(true),
-    applySuggestion({ isbn13: editionIsbn13, title, authors, year }) {
-      // The reader's copy may be another edition, so its ISBN, publisher and pages stay empty.
-      form.setValue('title', title, { shouldDirty: true });
-      fillDetails({ title, authors, year });
-      setSuggestedIsbn13(editionIsbn13);
+    applySuggestion(edition) {
+      // The reader's copy may be another edition, so its ISBN, publisher and pages are not taken.
+      const work = { title: edition.title, authors: edition.authors, year: edition.year };
+      form.setValue('title', work.title, { shouldDirty: true });
+      filledInputRef.current = { ...filledInputRef.current, title: work.title };
+      fillDetails({ ...foundResult?.meta, ...work });
+      setSuggestion(edition);
     },
   };
 }

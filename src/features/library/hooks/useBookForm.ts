@@ -55,11 +55,9 @@ export function useBookForm({ book, scan }: BookFormSubject): BookForm {
 
   /** A cover lookup that has not finished by Save continues in the background. */
   async function saveCoverLookup(transaction: Transaction, bookId: string): Promise<void> {
-    const { kind } = autofill.detailsLookup.state;
-    const isUnfinished =
-      kind !== 'idle' && kind !== 'notFound' && coverState.kind !== 'unavailable';
+    const isbn13 = autofill.pendingCoverIsbn13;
     if (cover.fetchedCover) await setCachedCover(transaction, bookId, cover.fetchedCover.path);
-    else if (isUnfinished) await requestCover(transaction, bookId);
+    else if (isbn13 !== null) await requestCover(transaction, bookId, isbn13);
   }
 
   async function submitNewBook(values: BookFormValues): Promise<void> {
@@ -73,12 +71,15 @@ export function useBookForm({ book, scan }: BookFormSubject): BookForm {
     navigation.replace('BookDetail', { bookId });
   }
 
-  async function submitChanges(openedBook: Book, values: BookFormValues): Promise<void> {
+  async function submitChanges(
+    openedBook: Book & BookSummary,
+    values: BookFormValues,
+  ): Promise<void> {
     const changedValues = pickChangedValues(values, form.getValues(), initialInput);
     const changes = { ...convertToBookFields(changedValues), ...(await cover.storeCover()) };
     await database.runTransaction(async (transaction) => {
-      await updateBook(transaction, openedBook, changes);
-      await saveCoverLookup(transaction, openedBook.id);
+      const bookId = await updateBook(transaction, openedBook, changes);
+      await saveCoverLookup(transaction, bookId);
     });
     isSavedRef.current = true;
     navigation.goBack();

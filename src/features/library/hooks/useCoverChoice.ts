@@ -40,6 +40,7 @@ export function useCoverChoice(
   });
   const [phrases, setPhrases] = useState<string[]>([]);
   const fetchedCover = selection.kind === 'automatic' ? providerCover : null;
+  const isUserCoverReplaced = selection.kind === 'automatic' && book?.coverSource === 'user';
 
   async function selectPhoto(uri: string): Promise<void> {
     const bytes = await services.imageResizer.resizeToJpeg(uri, MAX_COVER_WIDTH_PIXELS);
@@ -63,21 +64,23 @@ export function useCoverChoice(
 
   function getPath(): string | null {
     if (selection.kind === 'photo') return selection.path;
-    if (selection.kind === 'removed') return null;
-    return fetchedCover?.path ?? book?.coverPath ?? null;
+    if (fetchedCover) return fetchedCover.path;
+    if (selection.kind === 'removed' || isUserCoverReplaced) return null;
+    return book?.coverPath ?? null;
   }
 
   return {
     path: getPath(),
     fetchedCover,
     phrases,
-    hasChanges: selection.kind === 'photo' || selection.kind === 'removed',
+    hasChanges: selection.kind === 'photo' || selection.kind === 'removed' || isUserCoverReplaced,
     pickPhoto,
     applyCameraPhoto,
     selectAutomaticCover: () => setSelection({ kind: 'automatic' }),
     removeCover: () => setSelection({ kind: 'removed' }),
     async storeCover() {
       if (fetchedCover) return { coverUri: fetchedCover.url, coverSource: 'auto' };
+      if (isUserCoverReplaced) return { coverUri: null, coverSource: 'auto' };
       if (selection.kind === 'removed') return { coverUri: null, coverSource: 'user' };
       if (selection.kind !== 'photo') return {};
       const path = createUserCoverPath(computeContentHash(selection.bytes));

@@ -4,7 +4,7 @@ import { buildBook } from '@test/builders';
 import { buildRecognizedLines } from '@test/fakes/fakeTextRecognizer';
 import { seedRecords } from '@test/fakes/inMemoryDatabase';
 import { fillField, pressButton, pressControl, renderApp } from '@test/renderApp';
-import { listStoredBooks } from '@test/scanning';
+import { listStoredBooks, suspendCalls } from '@test/scanning';
 
 const TITLE_FIELD = 'Title (required)';
 
@@ -137,6 +137,15 @@ describe('the cover', () => {
 
     const [{ coverUri }] = await listStoredBooks(database);
     expect(await services.fileSystem.readFile(coverUri ?? '')).toEqual(Uint8Array.of(1, 2, 3));
+  });
+
+  it('disables Save until a chosen photo is ready', async () => {
+    const { services } = await openForm();
+    suspendCalls(services.imagePicker.pickImage);
+
+    await pressButton('Choose from photos');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   it('reports a photo that cannot be opened', async () => {

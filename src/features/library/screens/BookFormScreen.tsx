@@ -28,7 +28,12 @@ function BookForm(subject: BookFormSubject): ReactElement {
   const footer = (
     <>
       <DuplicateWarning control={control} editedBookId={book?.id ?? null} />
-      <Button label="Save" isBusy={saveBook.isRunning} onPress={saveBook.run} />
+      <Button
+        label="Save"
+        isBusy={saveBook.isRunning}
+        disabled={cover.pickPhoto.isRunning}
+        onPress={saveBook.run}
+      />
     </>
   );
 

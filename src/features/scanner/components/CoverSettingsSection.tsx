@@ -5,6 +5,8 @@ import { Switch } from '@/components/controls/Switch';
 import { ListCard } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { Section } from '@/components/layout/Section';
+import { cancelCoverRequests } from '@/database/lookupRepository';
+import { useWriteAction } from '@/hooks/useWriteAction';
 import { useServices } from '@/services/useServices';
 import { usePersistedStore } from '@/stores/persistedStore';
 
@@ -16,7 +18,13 @@ const SWITCH_LABEL = 'Always fetch covers';
 /** Empty in a build without a provider. */
 export function CoverSettingsSection(): ReactElement | null {
   const [{ fetchesAllCovers }, setCoverSettings] = usePersistedStore(coverSettingsStore);
+  const cancelRequests = useWriteAction(cancelCoverRequests);
   if (useServices().lookupProviders.length === 0) return null;
+
+  function changeConsent(isGranted: boolean): void {
+    setCoverSettings({ fetchesAllCovers: isGranted });
+    if (!isGranted) cancelRequests.run();
+  }
 
   return (
     <Section title="Covers">
@@ -26,11 +34,7 @@ export function CoverSettingsSection(): ReactElement | null {
           title={SWITCH_LABEL}
           caption="Sends the ISBNs of imported, shared and recommended books too"
           trailing={
-            <Switch
-              label={SWITCH_LABEL}
-              value={fetchesAllCovers}
-              onChange={(value) => setCoverSettings({ fetchesAllCovers: value })}
-            />
+            <Switch label={SWITCH_LABEL} value={fetchesAllCovers} onChange={changeConsent} />
           }
         />
       </ListCard>

@@ -8,6 +8,7 @@ import type { Book } from '@/domain/records';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useServices } from '@/services/useServices';
 
 import { PromptCard } from './PromptCard';
 import { useLookupWorker } from '../hooks/useLookupWorker';
@@ -23,8 +24,10 @@ export function PendingLookupCard({ book }: PendingLookupCardProps): ReactElemen
   const worker = useLookupWorker();
   const isStalled = useStore(worker.store, (state) => state.isStalled);
   const retryLookup = useAction(worker.retryTasks);
+  // Without a provider, a connection adds nothing to what tier 1 answered at the scan.
+  const hasProvider = useServices().lookupProviders.length > 0;
 
-  if (book.status !== 'pendingLookup') {
+  if (book.status !== 'pendingLookup' || (!hasProvider && book.title === '')) {
     if (book.title !== '') return null;
     return (
       <PromptCard
@@ -45,7 +48,11 @@ export function PendingLookupCard({ book }: PendingLookupCardProps): ReactElemen
       <PromptCard
         icon={Clock01Icon}
         title="Saved while offline"
-        message="Its details will be filled in when you are back online."
+        message={
+          hasProvider
+            ? 'Its details will be filled in when you are back online.'
+            : 'It becomes Want to read when you are back online.'
+        }
       />
     );
   }

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { useBottomInset } from '@/components/layout/useContentPadding';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/services/useServices';
 import { useLayout } from '@/themes/layout';
 import { createThemedStyles, useTheme } from '@/themes/theme';
 import { RADII, SPACING } from '@/themes/tokens';
@@ -54,9 +55,11 @@ export function ScanPanel({
   onTypeIsbn,
 }: ScanPanelProps): ReactElement {
   const hasEntries = batch.entries.length > 0;
-  const caption = useIsOnline()
-    ? 'Add a whole shelf in one go'
-    : 'Offline: details are filled in later';
+  const hasProvider = useServices().lookupProviders.length > 0;
+  const caption =
+    useIsOnline() || !hasProvider
+      ? 'Add a whole shelf in one go'
+      : 'Offline: details are filled in later';
 
   return (
     <Panel list={hasEntries && <BatchList batch={batch} />}>

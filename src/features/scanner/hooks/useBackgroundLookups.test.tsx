@@ -9,6 +9,12 @@ import { buildPendingBook } from '@test/scanning';
 
 const IMPORTED_BOOK = buildBook({ source: 'import', isbn13: SAMPLE_CODES.tier2 });
 
+function createOfflineServices() {
+  const services = createTestServices();
+  services.networkMonitor.setOnline(false);
+  return services;
+}
+
 describe('pending books', () => {
   it('are looked up at launch', async () => {
     await renderApp({ records: [buildPendingBook(SAMPLE_CODES.tier2)] });
@@ -22,6 +28,15 @@ describe('pending books', () => {
     await pressButton('Add title');
 
     expect(await screen.findByLabelText('ISBN')).toHaveDisplayValue(SAMPLE_CODES.unknown);
+  });
+
+  it('ask for a title while offline in a build without a provider', async () => {
+    const services = { ...createOfflineServices(), lookupProviders: [] };
+    await renderApp({ services, records: [buildPendingBook(SAMPLE_CODES.unknown)] });
+
+    await pressButton(/^ISBN/);
+
+    expect(await screen.findByText('This book needs a title')).toBeOnTheScreen();
   });
 
   it('can be retried from Book detail after a failure', async () => {
@@ -55,6 +70,27 @@ describe('missing covers', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Covers fetched.')).toBeOnTheScreen();
+  });
+
+  it('that have a URL leave the queue with Stop', async () => {
+    const book = buildBook({ coverUri: 'https://provider.example/cover' });
+    await renderApp({ services: createOfflineServices(), records: [book] });
+    await pressTab('Settings');
+
+    await pressButton('Stop fetching covers');
+
+    expect(await screen.findByText('Fetch covers for 1 book?')).toBeOnTheScreen();
+  });
+
+  it('leave the queue when Always fetch covers is turned off', async () => {
+    await renderApp({ services: createOfflineServices(), records: [IMPORTED_BOOK] });
+    await pressTab('Settings');
+    await pressControl('switch', 'Always fetch covers');
+    await screen.findByText('Covers need a connection');
+
+    await pressControl('switch', 'Always fetch covers');
+
+    expect(await screen.findByText('Fetch covers for 1 book?')).toBeOnTheScreen();
   });
 
   it('are fetched for later books with Always fetch covers', async () => {

@@ -8,7 +8,7 @@ import { useServices } from '@/services/useServices';
 import { showToast } from '@/stores/toasts';
 
 import { lookupIsbn } from '../lookup/lookupIsbn';
-import { addScannedBook, type ScannedBook } from '../lookup/lookupWrites';
+import { addScannedBook, findScannedBook, type ScannedBook } from '../lookup/lookupWrites';
 
 export interface BatchEntry {
   isbn13: string;
@@ -49,14 +49,18 @@ export function useBatchScan(): BatchScan {
     );
   }
 
+  async function addBook(isbn: Isbn): Promise<ScannedBook> {
+    const result = await lookupIsbn(services, isbn.isbn13);
+    const isOnline = services.networkMonitor.isOnline();
+    return database.runTransaction((transaction) =>
+      addScannedBook(transaction, isbn, result, { isOnline }),
+    );
+  }
+
   async function scanIsbn(isbn: Isbn): Promise<void> {
     moveEntryToFront(isbn.isbn13);
     try {
-      const result = await lookupIsbn(services, isbn.isbn13);
-      const isOnline = services.networkMonitor.isOnline();
-      const book = await database.runTransaction((transaction) =>
-        addScannedBook(transaction, isbn, result, { isOnline }),
-      );
+      const book = (await findScannedBook(database, isbn)) ?? (await addBook(isbn));
       resolveEntry(isbn.isbn13, book);
     } catch (error) {
       services.crashReporter.reportError(error);

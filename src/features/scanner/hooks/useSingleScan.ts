@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { findDuplicateInLibrary } from '@/database/bookRepository';
 import type { LookupResult } from '@/domain/bookMeta';
 import type { Isbn } from '@/domain/isbn';
 import { useAction } from '@/hooks/useAction';
@@ -10,7 +9,7 @@ import { useServices } from '@/services/useServices';
 import { showToast } from '@/stores/toasts';
 
 import { lookupIsbn } from '../lookup/lookupIsbn';
-import { addScannedBook, type ScannedBook } from '../lookup/lookupWrites';
+import { addScannedBook, findScannedBook, type ScannedBook } from '../lookup/lookupWrites';
 
 interface SingleScan {
   /** The ISBN whose lookup is running. */
@@ -40,8 +39,8 @@ export function useSingleScan(): SingleScan {
 
   const scanIsbn = useAction(async (isbn: Isbn) => {
     setLastIsbn(isbn);
-    const duplicate = await findDuplicateInLibrary(database, { ...isbn, title: '', authors: [] });
-    if (duplicate) return openBook({ bookId: duplicate.id, isDuplicate: true });
+    const duplicate = await findScannedBook(database, isbn);
+    if (duplicate) return openBook(duplicate);
 
     const result = await lookupIsbn(services, isbn.isbn13);
     if (services.networkMonitor.isOnline()) return openForm(isbn, result);

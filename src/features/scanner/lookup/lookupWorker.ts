@@ -58,8 +58,10 @@ export function createLookupWorker(
   }
 
   async function runCoverTask(task: CoverTask): Promise<void> {
-    const isbn13 = task.coverState === 'requested' ? task.isbn13 : null;
-    const result = await fetchCover(services, { coverUrl: task.coverUri, isbn13 });
+    const result = await fetchCover(services, {
+      coverUrl: task.coverUri,
+      isbn13: task.coverIsbn13,
+    });
     recordOutcome(task.id, result.kind === 'failed');
     if (result.kind === 'failed') return;
     await database.runTransaction((transaction) =>

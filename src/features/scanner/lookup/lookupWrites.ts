@@ -14,6 +14,7 @@ import type { Isbn } from '@/domain/isbn';
 import { createBookContent } from '@/domain/recordContent';
 import type { Book, RecordContent } from '@/domain/records';
 import type { WriteOrigin } from '@/domain/versions';
+import type { SqlReader } from '@/services/SqlDatabase';
 
 import type { CachedCover } from './coverCache';
 
@@ -42,12 +43,18 @@ async function saveLookedUpBook(
 ): Promise<void> {
   await saveRecords(transaction, [book], origin);
   if (result.kind === 'notFound') await markIsbnUnknown(transaction, book.id);
-  else await requestCover(transaction, book.id);
+  else if (book.isbn13 !== null) await requestCover(transaction, book.id, book.isbn13);
 }
 
 export interface ScannedBook {
   bookId: string;
   isDuplicate: boolean;
+}
+
+/** A scan checks this first, so that the ISBN of a book in the library is not sent anywhere. */
+export async function findScannedBook(reader: SqlReader, isbn: Isbn): Promise<ScannedBook | null> {
+  const duplicate = await findDuplicateInLibrary(reader, { ...isbn, title: '', authors: [] });
+  return duplicate ? { bookId: duplicate.id, isDuplicate: true } : null;
 }
 
 /** Adds a book without the form, unless the library has it already. */

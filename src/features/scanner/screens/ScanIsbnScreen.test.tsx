@@ -196,6 +196,16 @@ describe('Keep scanning', () => {
     expect(await listStoredBooks(database)).toEqual([]);
   });
 
+  it('does not send the ISBN of a book that is already in the library', async () => {
+    const book = buildBook({ source: 'import', isbn13: SAMPLE_CODES.tier2 });
+    const { camera, tier2 } = await openBatchScanner({ records: [book] });
+
+    await camera.emitBarcode(SAMPLE_CODES.tier2);
+    await screen.findByText('Already in your library');
+
+    expect(tier2).not.toHaveBeenCalled();
+  });
+
   it('does not add a book that the library has without an ISBN', async () => {
     const book = buildBook({ title: 'The Glass Meridian', authors: ['V. Ashdown'] });
     const { camera, database } = await openBatchScanner({ records: [book] });

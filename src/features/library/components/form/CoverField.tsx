@@ -25,7 +25,7 @@ interface CoverActionProps {
   cover: CoverChoice;
 }
 
-/** Removes the cover, or fetches one for a stored book whose ISBN has not been looked up. */
+/** Removes the cover, or fetches one: again after its removal, or for an ISBN not yet looked up. */
 function CoverAction({ autofill, cover }: CoverActionProps): ReactElement | null {
   const hasProvider = useServices().lookupProviders.length > 0;
   if (cover.path !== null) {
@@ -35,9 +35,10 @@ function CoverAction({ autofill, cover }: CoverActionProps): ReactElement | null
   }
 
   const isFetching = autofill.coverLookup.state.kind === 'loading';
-  const canFetch =
+  const isFetched = autofill.coverLookup.state.kind === 'cached';
+  const canLookUp =
     hasProvider && autofill.isbn13 !== null && autofill.detailsLookup.state.kind === 'idle';
-  if (!isFetching && !canFetch) return null;
+  if (!isFetching && !isFetched && !canLookUp) return null;
   return (
     <Button
       variant="text"
@@ -77,6 +78,7 @@ export function CoverField({
           variant="text"
           icon={Image01Icon}
           label="Choose from photos"
+          isBusy={cover.pickPhoto.isRunning}
           onPress={cover.pickPhoto.run}
         />
         <CoverAction autofill={autofill} cover={cover} />
