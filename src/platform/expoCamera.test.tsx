@@ -12,7 +12,7 @@ const mockCrop = jest.fn().mockReturnThis();
 jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn() },
   CameraView: class extends jest.requireActual('react').Component {
-    takePictureAsync = async () => ({ uri: 'file:///cache/photo.jpg' });
+    takePictureAsync = async () => ({ uri: 'file:///cache/photo.jpg', width: 3000, height: 4000 });
     render = () => null;
   },
 }));
@@ -95,13 +95,25 @@ describe('createExpoCamera', () => {
     });
   });
 
-  it('deletes the photos that an earlier launch left behind', () => {
-    mockDeleteFile.mockClear();
+  it('does not crop a picture whose orientation differs from that of the preview', async () => {
+    const ref = createRef<CameraHandle>();
+    renderView({ ref }).onLayout({ nativeEvent: { layout: { width: 800, height: 400 } } });
 
-    createExpoCamera();
+    const uri = await ref.current?.takePhoto({ x: 20, y: 20, width: 200, height: 300 });
 
-    expect(mockDeleteFile).toHaveBeenCalledWith('Camera');
+    expect(uri).toBe('file:///cache/photo.jpg');
   });
+
+  it.each(['Camera', 'ImageManipulator'])(
+    'deletes photos that an earlier launch left in %s',
+    (name) => {
+      mockDeleteFile.mockClear();
+
+      createExpoCamera();
+
+      expect(mockDeleteFile).toHaveBeenCalledWith(name);
+    },
+  );
 
   it('deletes the file of a photo', async () => {
     await createExpoCamera().deletePhoto('file:///cache/photo.jpg');

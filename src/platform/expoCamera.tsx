@@ -4,12 +4,14 @@ import {
   type BarcodeSettings,
   type PermissionResponse,
 } from 'expo-camera';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
 import type { Camera, CameraPermission, CameraViewProps, ViewRegion } from '@/services/Camera';
+
+import { clearCacheDirectory } from './cacheDirectory';
 
 const PHOTO_QUALITY = 0.85;
 // An ISBN of either length is printed as EAN-13. Older paperbacks carry a UPC-A, which iOS reports
@@ -19,6 +21,10 @@ const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'upc_a'] };
 async function deletePhoto(uri: string): Promise<void> {
   const file = new File(uri);
   if (file.exists) file.delete();
+}
+
+function isLandscape({ width, height }: Pick<ViewRegion, 'width' | 'height'>): boolean {
+  return width > height;
 }
 
 /** The preview scales the photo to cover `view`, and centres it. */
@@ -52,9 +58,14 @@ function ExpoCameraView({
   useImperativeHandle(ref, () => ({
     async takePhoto(region) {
       if (!viewRef.current) throw new Error('takePhoto requires a mounted camera view');
-      const { uri } = await viewRef.current.takePictureAsync({ quality: PHOTO_QUALITY });
-      if (!region || !layoutRef.current) return uri;
-      return cropPhoto(uri, region, layoutRef.current).finally(() => deletePhoto(uri));
+      const photo = await viewRef.current.takePictureAsync({
+        quality: PHOTO_QUALITY,
+        shutterSound: false,
+      });
+      const view = layoutRef.current;
+      // The photo rotates with the device even when the view cannot; `region` then does not apply.
+      if (!region || !view || isLandscape(photo) !== isLandscape(view)) return photo.uri;
+      return cropPhoto(photo.uri, region, view).finally(() => deletePhoto(photo.uri));
     },
   }));
 
@@ -79,14 +90,11 @@ function convertPermission({ granted, status, canAskAgain }: PermissionResponse)
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-/** expo-camera's directory keeps a photo when the app is killed before deletePhoto runs. */
-function deleteAbandonedPhotos(): void {
-  const directory = new Directory(Paths.cache, 'Camera');
-  if (directory.exists) directory.delete();
-}
-
 export function createExpoCamera(): Camera {
-  deleteAbandonedPhotos();
+  // A photo, or its cropped copy, stays here when the app is killed before deletePhoto runs.
+  clearCacheDirectory('Camera');
+  clearCacheDirectory('ImageManipulator');
+
   return {
     View: ExpoCameraView,
     getPermission: async () => convertPermission(await ExpoCamera.getCameraPermissionsAsync()),

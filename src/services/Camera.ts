@@ -14,7 +14,7 @@ export interface ViewRegion {
 export interface CameraHandle {
   /**
    * Resolves to the URI of an upright temporary photo, cropped to what `region` shows when it is
-   * given. Valid only after onReady.
+   * given and the device has the orientation of the view. Valid only after onReady.
    */
   takePhoto(region?: ViewRegion): Promise<string>;
 }
