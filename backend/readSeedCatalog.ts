@@ -33,8 +33,8 @@ function parseDescriptorWeights(text: string): Record<string, number> {
 }
 
 /** Reads the committed catalog, with popularity and weights scaled to at most 1. */
-export function readSeedCatalog(): SeedBook[] {
-  const { data: rows } = Papa.parse<SeedRow>(readFileSync(SEED_CATALOG_PATH, 'utf8'), {
+export function readSeedCatalog(filePath = SEED_CATALOG_PATH): SeedBook[] {
+  const { data: rows } = Papa.parse<SeedRow>(readFileSync(filePath, 'utf8'), {
     header: true,
     skipEmptyLines: true,
   });

@@ -13,9 +13,12 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
 /** The code that determines the content of the index. */
 const SOURCE_PATHS = [
+  'backend/readSeedCatalog.ts',
   'scripts/data/readEditions.ts',
   'scripts/data/writeBookIndex.ts',
   'src/database/bookIndex.ts',
+  'src/domain/authors.ts',
+  'src/domain/duplicates.ts',
   'src/domain/recommendations/workKeys.ts',
   'src/domain/searchText.ts',
   'src/domain/text.ts',

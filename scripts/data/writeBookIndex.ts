@@ -7,8 +7,8 @@ import { normalizeSearchText } from '@/domain/searchText';
 import { readSeedCatalog } from '../../backend/readSeedCatalog';
 
 /** The most widely read come first. */
-export function readSeedEditions(): Edition[] {
-  return readSeedCatalog()
+export function readSeedEditions(catalogPath?: string): Edition[] {
+  return readSeedCatalog(catalogPath)
     .sort((first, second) => second.popularity - first.popularity)
     .map(({ isbn13, title, authors, year }) => ({
       isbn13,
