@@ -5,9 +5,11 @@ import { reloadWithCommand } from '../startupCommand';
 export function LibrarySection(): ReactElement {
   return (
     <fieldset>
-      <legend>Data</legend>
-      <button onClick={() => reloadWithCommand('sample')}>Load sample library</button>
-      <button onClick={() => reloadWithCommand('large')}>Load 5,000 generated books</button>
+      <legend>Library</legend>
+      <button className="full-width" onClick={() => reloadWithCommand('sample')}>
+        Load sample library
+      </button>
+      <button onClick={() => reloadWithCommand('large')}>Load 5,000 books</button>
       <button onClick={() => reloadWithCommand('reset')}>Reset everything</button>
     </fieldset>
   );

@@ -10,15 +10,13 @@ export function LinksSection({ services: { links } }: { services: DevServices })
   return (
     <fieldset>
       <legend>Shared links</legend>
-      <label>
-        Link
-        <input
-          size={16}
-          placeholder="endleaf://share#…"
-          value={url}
-          onChange={(event) => setUrl(event.target.value)}
-        />
-      </label>
+      <input
+        type="text"
+        aria-label="Link"
+        placeholder="endleaf://share#…"
+        value={url}
+        onChange={(event) => setUrl(event.target.value)}
+      />
       <button type="button" disabled={url === ''} onClick={() => links.openUrl(url)}>
         Open link
       </button>
