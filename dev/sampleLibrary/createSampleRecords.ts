@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { loadAsync as loadFonts } from 'expo-font';
 
@@ -19,6 +20,7 @@ import { SAMPLE_NON_FICTION } from './nonFiction';
 import type { CoverArt, SampleBook } from './SampleBook';
 
 const DAYS_BETWEEN_BOOKS = 71;
+const DAYS_TO_FINISH = 24;
 
 /** Ids come from the content, so loading the sample twice makes no copies. */
 function createSampleId(text: string): string {
@@ -47,8 +49,16 @@ async function createBookRecords(
   const { art, notes = [], quotes = [], links = [], ...bookFields } = book;
   const bookId = createSampleId(book.title);
   const coverFields = art && (await storeCoverArt(fileSystem, book, art));
+  const finishedAt = book.status === 'read' ? addDays(createdAt, DAYS_TO_FINISH).getTime() : null;
   return [
-    createBookContent({ id: bookId, createdAt, source: 'manual', ...bookFields, ...coverFields }),
+    createBookContent({
+      id: bookId,
+      createdAt,
+      finishedAt,
+      source: 'manual',
+      ...bookFields,
+      ...coverFields,
+    }),
     ...notes.map((note) =>
       createNoteContent({ id: createSampleId(note.text), createdAt, bookId, ...note }),
     ),
@@ -73,13 +83,16 @@ async function createBookRecords(
   ];
 }
 
+function interleaveBooks(first: SampleBook[], second: SampleBook[]): SampleBook[] {
+  const length = Math.max(first.length, second.length);
+  const pairs = Array.from({ length }, (_, index) => [first[index], second[index]]);
+  return pairs.flat().filter((book) => book !== undefined);
+}
+
 /** Builds the sample library, and writes its cover art to `fileSystem`. */
 export async function createSampleRecords(fileSystem: FileSystem): Promise<RecordContent[]> {
   await loadFonts(FONT_ASSETS);
-  const books = SAMPLE_FICTION.flatMap((book, index) => [
-    book,
-    ...SAMPLE_NON_FICTION.slice(index, index + 1),
-  ]);
+  const books = interleaveBooks(SAMPLE_FICTION, SAMPLE_NON_FICTION);
   const recordsByBook = await Promise.all(
     books.map((book, index) =>
       createBookRecords(

@@ -66,11 +66,33 @@ export const SAMPLE_FICTION: SampleBook[] = [
         text: 'The sea gives everything back eventually, but never in the shape you lent it.',
         location: '88',
       },
+      {
+        text: 'The neighbours allowed me a winter of mourning. By spring my sorrow had become bad manners.',
+        location: '41',
+      },
+      {
+        text: 'I am not afraid of forgetting her face. I am afraid of remembering only the photograph.',
+        location: '63',
+        comment: 'The same fear as the archive in Perihelion.',
+      },
+      {
+        text: 'A widower learns which of the noises in a house were the marriage.',
+        location: '102',
+      },
+      {
+        text: 'After months of silence I heard myself speak, and it was only to the sea.',
+        location: '119',
+      },
     ],
     notes: [
       {
         text: 'He never says his wife’s name. I only noticed on the second reading.',
         location: '90',
+      },
+      {
+        text: 'He does not weep at the grave, only months later, over a shopping list in her handwriting.',
+        location: '55',
+        tags: ['craft'],
       },
     ],
   },
@@ -99,6 +121,26 @@ export const SAMPLE_FICTION: SampleBook[] = [
         favorite: true,
       },
       { text: 'We married as two roads do, without stopping.', location: '47' },
+      {
+        text: 'Loneliness knocks.\nSolitude has her own key\nand takes off her shoes.',
+        location: '23',
+      },
+      {
+        text: 'Love, at sixty,\nis the kettle filled for two\nby whoever wakes first.',
+        location: '52',
+        favorite: true,
+      },
+      {
+        text: 'The dead are tidy guests.\nIt is grief\nthat leaves its coat on every chair.',
+        location: '78',
+      },
+    ],
+    notes: [
+      {
+        text: 'The poems to her husband get shorter as the years of marriage pass. Less to explain, or less to say?',
+        location: '50',
+        tags: ['questions'],
+      },
     ],
   },
   {
@@ -116,12 +158,29 @@ export const SAMPLE_FICTION: SampleBook[] = [
         location: '203',
         comment: 'The best line about emigration I know, and it is set on a spaceship.',
       },
+      {
+        text: 'What one person remembers is a memory. What everyone remembers and nobody saw is a homeland.',
+        location: '96',
+      },
+      {
+        text: 'The captain had no soldiers. She had the air supply, and good manners.',
+        location: '171',
+        tags: ['power'],
+      },
+      {
+        text: 'Her grandmother still wore the key to a door eleven light years behind them.',
+        location: '228',
+      },
     ],
     notes: [
       {
         text: 'The ship’s archive forgets one day for each day it records. Who chooses which?',
         location: '150',
         tags: ['questions'],
+      },
+      {
+        text: 'The engineers plant trees that will take two centuries to mature. Nobody aboard thinks this is generous.',
+        location: '188',
       },
     ],
     links: [
@@ -146,6 +205,26 @@ export const SAMPLE_FICTION: SampleBook[] = [
         text: 'An innocent man forgets where he was on Tuesday. It takes a guilty one to remember the soup.',
         location: '141',
       },
+      {
+        text: 'He had been forgiven by everyone who did not know, and it was no comfort to his conscience.',
+        location: '207',
+      },
+      {
+        text: 'People confess at four in the morning, to whoever is paid to be awake.',
+        location: '288',
+        favorite: true,
+      },
+      {
+        text: 'The rich never carry money. It would remind them that it can be counted.',
+        location: '64',
+      },
+    ],
+    notes: [
+      {
+        text: 'Every witness lies, and none of them about the murder. Each is hiding a smaller shame.',
+        location: '230',
+        tags: ['craft'],
+      },
     ],
   },
   {
@@ -158,6 +237,12 @@ export const SAMPLE_FICTION: SampleBook[] = [
     tags: ['fantasy'],
     themes: ['ambition'],
     notes: [{ text: 'Stopped at the third prophecy. Lovely maps, though.', location: '210' }],
+    quotes: [
+      {
+        text: 'He had wanted the throne all his life, and sat on it afraid of everyone who wanted power.',
+        location: '77',
+      },
+    ],
   },
   {
     title: 'The Orchard Wall',

@@ -23,12 +23,26 @@ export const SAMPLE_NON_FICTION: SampleBook[] = [
         text: 'The mountain does not reward patience. It only outlasts everything else.',
         location: '190',
       },
+      { text: 'I was lonely until November. After that I was merely alone.', location: '88' },
+      {
+        text: 'The lichen on my doorstep grows a millimetre a year. It was this size when my father died, near enough.',
+        location: '143',
+      },
+      {
+        text: 'To learn the name of a bird is the quickest way to stop looking at it.',
+        location: '212',
+        comment: 'Van der Meer says this about the labels beside paintings.',
+      },
     ],
     notes: [
       {
         text: 'He walks the same mile every morning and lists what changed overnight. Try this with the canal path.',
         location: '74',
         tags: ['to try'],
+      },
+      {
+        text: 'The whole year cost him less than two months of rent in the city. He counts it as wealth.',
+        location: '251',
       },
     ],
     links: [
@@ -60,11 +74,29 @@ export const SAMPLE_NON_FICTION: SampleBook[] = [
         comment: 'True of managers too.',
         tags: ['work'],
       },
+      {
+        text: 'A king loses his power on the day a clerk is no longer afraid to let the order wait.',
+        location: '117',
+      },
+      {
+        text: 'Liberty is rarely seized. It is handed in, like a coat, for the length of the emergency.',
+        location: '152',
+        favorite: true,
+      },
+      {
+        text: 'Where everyone was only following instructions, the guilt is real and has no address.',
+        location: '169',
+      },
     ],
     notes: [
       {
         text: 'Three reasons people comply: habit, hope and dread. Only the last is expensive to maintain.',
         location: '40',
+      },
+      {
+        text: 'Her test of a free country: can you insult the government and still get your passport renewed?',
+        location: '158',
+        tags: ['politics'],
       },
     ],
   },
@@ -80,6 +112,26 @@ export const SAMPLE_NON_FICTION: SampleBook[] = [
       {
         text: 'Stand before the painting until you are bored, and then stay. It begins there.',
         location: '9',
+      },
+      {
+        text: 'Most visitors read the name of the artist, and are then excused from looking.',
+        location: '31',
+      },
+      {
+        text: 'Attention is the only form of love that a stranger can accept.',
+        location: '58',
+        favorite: true,
+      },
+      {
+        text: 'Every portrait outlives the last person who could say whether it was a likeness.',
+        location: '104',
+      },
+    ],
+    notes: [
+      {
+        text: 'Her exercise: look at one picture for twenty minutes, leave the room, then draw it from memory.',
+        location: '44',
+        tags: ['to try'],
       },
     ],
   },
@@ -99,11 +151,29 @@ export const SAMPLE_NON_FICTION: SampleBook[] = [
         location: '5',
         favorite: true,
       },
+      {
+        text: 'A refugee has two countries: one that will not have him back, and one that asks when he is leaving.',
+        location: '48',
+      },
+      {
+        text: 'My father was witty in one language and polite in the other.',
+        location: '97',
+        favorite: true,
+      },
+      {
+        text: 'We buried him in foreign ground, and so at last we owned a piece of it.',
+        location: '276',
+        comment: 'Had to put the book down here.',
+      },
     ],
     notes: [
       {
         text: 'He translates his mother’s recipes but leaves the quantities in her words: a handful, enough, until it smells right.',
         location: '132',
+      },
+      {
+        text: 'Each of the three brothers remembers the old house with a different number of rooms.',
+        location: '201',
       },
     ],
   },
@@ -130,6 +200,19 @@ export const SAMPLE_NON_FICTION: SampleBook[] = [
       {
         text: 'We spend our hours to get money, and are surprised that the shop will not take returns.',
         location: '27',
+      },
+      {
+        text: 'Nobody feels rich. Wealth is always the income of someone two streets away.',
+        location: '52',
+      },
+      {
+        text: 'Ambition is a ladder that adds a rung whenever you look up.',
+        location: '90',
+        tags: ['work'],
+      },
+      {
+        text: 'Savings are not for buying things. They are for being free to say no.',
+        location: '133',
       },
     ],
     notes: [{ text: 'Price things in days of work rather than in pounds.', tags: ['to try'] }],
