@@ -72,10 +72,12 @@ export async function mapBatches<Item, Result>(
   items: readonly Item[],
   task: LongTask,
   mapBatch: (batch: Item[]) => Promise<Result[]> | Result[],
+  batchSize = DEFAULT_BATCH_SIZE,
 ): Promise<Result[]> {
   const results: Result[][] = [];
-  await processBatches(items, task, async (batch) => {
+  async function handleBatch(batch: Item[]): Promise<void> {
     results.push(await mapBatch(batch));
-  });
+  }
+  await processBatches(items, task, handleBatch, batchSize);
   return results.flat();
 }

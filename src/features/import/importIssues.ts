@@ -27,9 +27,9 @@ export const ISSUE_DESCRIPTIONS = {
     names: ['row with too few or too many columns', 'rows with too few or too many columns'],
     explanation: 'The values do not line up with the column names.',
   },
-  nameTooLong: {
+  tooLong: {
     kind: 'error',
-    names: ['entry with an overlong title or author', 'entries with an overlong title or author'],
+    names: ['entry that is too long', 'entries that are too long'],
     explanation: 'Other text may have run into it. Shorten it in the file, then import again.',
   },
   malformedEntry: {

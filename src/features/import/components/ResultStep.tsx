@@ -63,13 +63,23 @@ export function ResultStep({
             />
             <CountsCard counts={job} source={job.sourceType} />
             <FetchCoversCard importJobId={job.id} />
-            <Button variant="text" label="Import another file" onPress={onImportAnother} />
             {errors.length > 0 && <Section title="Could not be imported" />}
           </Stack>
+        }
+        ListFooterComponent={
+          <Button
+            variant="text"
+            label="Import another file"
+            onPress={onImportAnother}
+            style={styles.footer}
+          />
         }
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+  footer: { marginTop: SPACING.sm },
+});

@@ -1,14 +1,28 @@
 import { createBookIdentity, type BookIdentity } from '@/domain/duplicates';
 import { normalizeLabels } from '@/domain/labels';
 
-import { createBookIndex } from '../bookIndex';
+import { createDuplicateIndex } from '../duplicateIndex';
 import type { BookDetails, ParsedBook } from './ParsedFile';
 
-const MAX_NAME_LENGTH = 2000;
+/** The duplicate rule takes quadratic time on some long names. */
+export const MAX_NAME_LENGTH = 2000;
+export const MAX_NAME_COUNT = 1000;
+/** Keeps every record far below the size of one backup file. */
+export const MAX_TEXT_LENGTH = 200_000;
 
-/** Such a book is not collected: the duplicate rule takes quadratic time on some long names. */
-export function hasOverlongName({ title, authors }: BookDetails): boolean {
-  return title.length > MAX_NAME_LENGTH || authors.some(({ length }) => length > MAX_NAME_LENGTH);
+export function hasOverlongDetails({
+  title,
+  authors,
+  publisher,
+  tags,
+  themes,
+}: BookDetails): boolean {
+  const names = [title, publisher ?? '', authors, tags, themes].flat();
+  return names.length > MAX_NAME_COUNT || names.some(({ length }) => length > MAX_NAME_LENGTH);
+}
+
+export function isOverlongText(text: string): boolean {
+  return text.length > MAX_TEXT_LENGTH;
 }
 
 /** Collects the distinct books of one file, in file order. */
@@ -25,7 +39,7 @@ function mergeDetails(first: BookDetails, later: BookDetails): BookDetails {
     year: first.year ?? later.year,
     publisher: first.publisher ?? later.publisher,
     pages: first.pages ?? later.pages,
-    // Readers shelve a book as wanted, then read another edition of it.
+    // A row with status "want" can precede a row for the edition that was read.
     status: first.status === 'want' ? (later.status ?? 'want') : (first.status ?? later.status),
     rating: first.rating ?? later.rating,
     finishedAt: first.finishedAt ?? later.finishedAt,
@@ -46,7 +60,7 @@ function mergeIdentities(first: BookIdentity, later: BookIdentity): BookIdentity
 
 export function createBookCollector(): BookCollector {
   const books: ParsedBook[] = [];
-  const index = createBookIndex<{ book: ParsedBook; identity: BookIdentity }>();
+  const index = createDuplicateIndex<{ book: ParsedBook; identity: BookIdentity }>();
 
   function addBook(rowNumber: number, details: BookDetails): ParsedBook {
     const identity = createBookIdentity(details);

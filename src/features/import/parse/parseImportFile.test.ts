@@ -21,6 +21,12 @@ function mapHeader([header = [], ...rows]: Rows, mapName: (name: string) => stri
   return Papa.unparse([header.map(mapName), ...rows]);
 }
 
+/** Excel with a semicolon as its delimiter reads each line of a CSV file as a row of that form. */
+function saveLinesAsCells(csv: string): string {
+  const rows = csv.split(/\r?\n/).map((line) => [...line.split(';'), '']);
+  return rows.map((row) => Papa.unparse([row], { delimiter: ';' })).join('\r\n');
+}
+
 const RESAVE_FORMS: [string, (rows: Rows) => string | Uint8Array][] = [
   ['semicolons', (rows) => Papa.unparse(rows, { delimiter: ';' })],
   ['tabs', (rows) => Papa.unparse(rows, { delimiter: '\t' })],
@@ -29,6 +35,8 @@ const RESAVE_FORMS: [string, (rows: Rows) => string | Uint8Array][] = [
   ['a lower-case, padded header', (rows) => mapHeader(rows, (name) => ` ${name.toLowerCase()} `)],
   ['empty rows', (rows) => Papa.unparse(rows.flatMap((row) => [row.map(() => ''), row]))],
   ['a title row', (rows) => Papa.unparse([['My books, by title'], [], ...rows])],
+  ['lines as semicolon-separated cells', (rows) => saveLinesAsCells(Papa.unparse(rows))],
+  ['each row as one quoted cell', (rows) => Papa.unparse(rows.map((row) => [Papa.unparse([row])]))],
   ['reversed columns', (rows) => Papa.unparse(rows.map((row) => [...row].reverse()))],
   ['UTF-16', (rows) => Buffer.from(`\uFEFF${Papa.unparse(rows)}`, 'utf16le')],
 ];
@@ -59,6 +67,17 @@ describe('a file that is refused', () => {
       'This is not a text file',
     ],
     ['an Excel workbook', 'PK\x03\x04\0\0', 'This is a spreadsheet or a zip file'],
+    [
+      'a Calibre database',
+      'SQLite format 3\0\nSELECT id, title, sort\na, b, c',
+      'This is not a text file',
+    ],
+    ['a web page', '<!DOCTYPE html>\nshow(id, title, url)\nadd(a, b, c)', 'This is a web page'],
+    [
+      'clippings saved as rich text',
+      `{\\rtf1 ${buildClippings([{}])}}`,
+      'This is a formatted document',
+    ],
     ['a table without a title column', 'Name,Author\nEmma,Austen', 'This file has no title column'],
     ['truncated JSON', '{"1": {"books_id": "1", "ti', 'This JSON file is damaged'],
     ['JSON of another program', '{"books": []}', 'This JSON file has no LibraryThing books'],

@@ -15,28 +15,50 @@ import { chooseFallbackSource, findTableHeader } from './table/tableHeader';
 
 /** The format is detected from this many characters. */
 const DETECTION_LENGTH = 20_000;
-const ZIP_SIGNATURE = 'PK\x03\x04';
-const OWN_NOTES_EXPORT_PATTERN = /^Type\W+Book\W+Authors\W+ISBN\W+Text\W/;
+
+/** Files that readers choose by mistake, recognised by how they start. */
+const UNSUPPORTED_FORMATS = [
+  {
+    pattern: /^PK\p{Cc}{2}/u,
+    explanation:
+      'This is a spreadsheet or a zip file. Save a spreadsheet as CSV first. To bring back an Endleaf backup, use Back up and restore in Settings.',
+  },
+  {
+    pattern: /^\s*<(?:!doctype|html|\?xml)/i,
+    explanation:
+      'This is a web page or an XML file. Choose a CSV export, or My Clippings.txt from a Kindle.',
+  },
+  {
+    pattern: /^(?:\{\\rtf|%PDF)/,
+    explanation: 'This is a formatted document. Choose the export itself, as plain text.',
+  },
+  {
+    pattern: /^Type\W+Book\W+Authors\W+ISBN\W+Text\W/,
+    explanation:
+      'This looks like a CSV from Endleaf, which is meant for spreadsheets. To move your notes and quotes, use Back up and restore in Settings.',
+  },
+];
 
 const EXPLANATIONS = {
   empty: 'This file is empty.',
-  zip: 'This is a spreadsheet or a zip file. Save a spreadsheet as CSV first. To bring back an Endleaf backup, use Restore in Settings.',
   binary: 'This is not a text file. Choose the export itself, or save it again as UTF-8.',
   kindleLanguage:
     'This looks like Kindle clippings, in a language or form that Endleaf cannot read.',
   noTitleColumn: 'This file has no title column, and it is not a Kindle clippings file.',
   noRows: 'This file has column names but no books.',
-  ownNotesExport:
-    'This looks like a CSV from Endleaf, which is meant for spreadsheets. To move your notes and quotes, use Back up and Restore in Settings.',
 };
 
 function decodeText(bytes: Uint8Array): string {
   return legacyHookDecode(bytes).replaceAll('\r\n', '\n').replaceAll('\r', '\n');
 }
 
+function isBinary(text: string): boolean {
+  return text.includes('\0');
+}
+
 function explainUnknownFormat(start: string): string {
   if (start.trim() === '') return EXPLANATIONS.empty;
-  if (start.includes('\0') || start.startsWith('%PDF')) return EXPLANATIONS.binary;
+  if (isBinary(start)) return EXPLANATIONS.binary;
   if (start.includes(`\n${ENTRY_SEPARATOR}\n`)) return EXPLANATIONS.kindleLanguage;
   return EXPLANATIONS.noTitleColumn;
 }
@@ -49,8 +71,8 @@ export async function parseImportFile(
 ): Promise<ParsedFile> {
   const text = decodeText(bytes);
   const start = text.slice(0, DETECTION_LENGTH);
-  if (start.startsWith(ZIP_SIGNATURE)) throw new ImportFileError(EXPLANATIONS.zip);
-  if (OWN_NOTES_EXPORT_PATTERN.test(start)) throw new ImportFileError(EXPLANATIONS.ownNotesExport);
+  const unsupportedFormat = UNSUPPORTED_FORMATS.find(({ pattern }) => pattern.test(start));
+  if (unsupportedFormat) throw new ImportFileError(unsupportedFormat.explanation);
 
   const lines = start.split('\n');
   const header = findTableHeader(lines);
@@ -59,7 +81,10 @@ export async function parseImportFile(
   if (!header?.source && /^\s*[{[]/.test(start)) {
     return parseTable(await readLibraryThingJson(text, task), LIBRARY_THING, options, task);
   }
-  if (!header) throw new ImportFileError(explainUnknownFormat(start));
+  // The SQL in Calibre's metadata.db has lines that pass for a header.
+  if (!header || lines.slice(0, header.lineIndex + 1).some(isBinary)) {
+    throw new ImportFileError(explainUnknownFormat(start));
+  }
 
   const table = await readDelimitedTable(text, header, task);
   if (table.rows.length === 0) throw new ImportFileError(EXPLANATIONS.noRows, 'Nothing to import');

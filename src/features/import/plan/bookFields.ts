@@ -1,3 +1,4 @@
+import { isSameValue } from '@/domain/changedFields';
 import type { ImportableFields } from '@/domain/importJob';
 import { parseIsbn } from '@/domain/isbn';
 import { createLabelKey } from '@/domain/labels';
@@ -23,10 +24,6 @@ const EMPTY_VALUES: Omit<ImportableFields, 'tags' | 'themes'> = {
 const VALUE_FIELDS = Object.keys(EMPTY_VALUES) as (keyof typeof EMPTY_VALUES)[];
 const LABEL_FIELDS = ['tags', 'themes'] as const;
 
-function isEqualValue(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
-}
-
 function subtractLabels(
   labels: readonly string[],
   removedLabels: readonly string[] = [],
@@ -46,7 +43,7 @@ export function findNewFields(
 ): Fields {
   const values = VALUE_FIELDS.filter(
     (name) =>
-      isEqualValue(book[name], EMPTY_VALUES[name]) &&
+      isSameValue(book[name], EMPTY_VALUES[name]) &&
       !earlierFields.some((fields) => name in fields),
   ).map((name) => [name, details[name]] as const);
   const labels = LABEL_FIELDS.map((name) => {
@@ -54,7 +51,7 @@ export function findNewFields(
     return [name, subtractLabels(details[name], knownLabels)] as const;
   });
   return Object.fromEntries(
-    [...values, ...labels].filter(([, value]) => value !== null && !isEqualValue(value, [])),
+    [...values, ...labels].filter(([, value]) => value !== null && !isSameValue(value, [])),
   );
 }
 
@@ -74,7 +71,7 @@ export function applyFields<Item extends RecordContent<Book>>(book: Item, fields
 /** Empties those of `fields` that `book` still has unchanged. A book keeps its title. */
 export function revertFields(book: Book, fields: Fields): Book {
   const revertedNames = VALUE_FIELDS.filter(
-    (name) => name !== 'title' && isEqualValue(book[name], fields[name]),
+    (name) => name !== 'title' && isSameValue(book[name], fields[name]),
   );
   return deriveIsbn10({
     ...book,

@@ -6,7 +6,7 @@ import {
 } from '@/domain/duplicates';
 import type { Annotation, Book } from '@/domain/records';
 
-import { createBookIndex } from '../bookIndex';
+import { createDuplicateIndex } from '../duplicateIndex';
 import { isRemovedByUndo } from '../recordStates';
 import type { FileBook } from './importIds';
 
@@ -31,8 +31,8 @@ export function createBookMatcher(
 ): BookMatcher {
   const resolveBookId = createMergeResolver(mergedBooks);
   const booksById = new Map<string, Book>();
-  const titleIndex = createBookIndex<string>();
-  const mainTitleIndex = createBookIndex<string>();
+  const titleIndex = createDuplicateIndex<string>();
+  const mainTitleIndex = createDuplicateIndex<string>();
 
   function setBook(book: Book): void {
     if (isRemovedByUndo(book) || book.deletionReason === 'conflict') return;

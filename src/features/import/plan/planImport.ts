@@ -19,6 +19,9 @@ import type {
 } from './ImportPlan';
 import { matchBooks } from './matchBooks';
 
+/** A book can have hundreds of notes and quotes. */
+const BOOK_BATCH_SIZE = 10;
+
 function listAnnotationIds({ annotations }: FileBook): string[] {
   return annotations.flatMap(({ id, earlierVersionIds }) => [id, ...earlierVersionIds]);
 }
@@ -97,8 +100,9 @@ export async function planImport(
   async function loadAnnotations(
     ids: string[],
     readBatch: typeof getAnnotationsById,
+    batchSize?: number,
   ): Promise<Annotation[]> {
-    const records = await mapBatches(ids, task, (batch) => readBatch(reader, batch));
+    const records = await mapBatches(ids, task, (batch) => readBatch(reader, batch), batchSize);
     return records.filter((record) => !isRemovedByUndo(record));
   }
 
@@ -112,18 +116,26 @@ export async function planImport(
   const annotatedBookIds = matches
     .filter(({ fileBook }) => fileBook.annotations.length > 0)
     .map(({ bookId }) => bookId);
-  const bookRecords = await loadAnnotations(annotatedBookIds, listAnnotationsOfBooks);
+  const bookRecords = await loadAnnotations(
+    annotatedBookIds,
+    listAnnotationsOfBooks,
+    BOOK_BATCH_SIZE,
+  );
   const recordsByBookId = groupByKey(bookRecords, ({ bookId }) => bookId);
 
   const issues = [...file.issues, ...listDeletedBookIssues(file, matches)];
-  const plannedBooks = await mapBatches(matches, task, (batch) =>
-    batch.map((match) => {
-      const records = [
-        ...(recordsByBookId.get(match.bookId) ?? []),
-        ...listAnnotationIds(match.fileBook).flatMap((id) => recordsById.get(id) ?? []),
-      ];
-      return { ...match, additions: planAnnotations(match, records, issues) };
-    }),
+  function planBook(match: MatchedBook): PlannedBook {
+    const records = [
+      ...(recordsByBookId.get(match.bookId) ?? []),
+      ...listAnnotationIds(match.fileBook).flatMap((id) => recordsById.get(id) ?? []),
+    ];
+    return { ...match, additions: planAnnotations(match, records, issues) };
+  }
+  const plannedBooks = await mapBatches(
+    matches,
+    task,
+    (batch) => batch.map(planBook),
+    BOOK_BATCH_SIZE,
   );
   // Clippings create a book only to hold a note or quote.
   const books = plannedBooks.filter(

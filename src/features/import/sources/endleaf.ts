@@ -1,12 +1,10 @@
 import { STATUS_NAMES } from '@/domain/formatting';
 import { READING_STATUSES } from '@/domain/records';
-import { unescapeCellText } from '@/domain/spreadsheetText';
+import { LIST_SEPARATOR, unescapeCellText } from '@/domain/spreadsheetText';
 
 import type { TableSource } from './TableSource';
 import { parseYear } from '../parse/values/numbers';
 import { splitList } from '../parse/values/text';
-
-const LIST_SEPARATOR = '; ';
 
 /** The books file of the app's own CSV export. */
 export const ENDLEAF: TableSource = {

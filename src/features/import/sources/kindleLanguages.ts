@@ -90,6 +90,9 @@ export const KINDLE_LANGUAGES: Record<string, KindleLanguage> = {
     bookmark: ['закладка'],
     pagePrefix: ['странице'],
     location: ['место', 'месте'],
+    limitMessage: [
+      '<Вы достигли максимального количества элементов буфера обмена для этого содержимого>',
+    ],
     months: 'января февраля марта апреля мая июня июля августа сентября октября ноября декабря',
   },
   ja: {
@@ -98,6 +101,7 @@ export const KINDLE_LANGUAGES: Record<string, KindleLanguage> = {
     bookmark: ['ブックマーク'],
     pageSuffix: ['ページ'],
     location: ['位置'],
+    limitMessage: ['<このアイテムのクリップの上限に達しました>'],
   },
   zh: {
     highlight: ['标注'],

@@ -6,7 +6,7 @@ import { ImportFileError } from '../parse/ImportFileError';
 import type { Table, TableRow } from '../parse/table/Table';
 
 const textSchema = z
-  .union([z.string(), z.number()])
+  .union([z.string(), z.number(), z.literal(false).transform(() => '')])
   .nullish()
   .transform((value) => String(value ?? ''));
 
@@ -20,7 +20,10 @@ const listSchema = z
   .default([]);
 
 // A book without an author has "authors": [[]].
-const authorSchema = z.object({ lf: textSchema, role: textSchema }).catch({ lf: '', role: '' });
+const authorSchema = z
+  .object({ lf: textSchema, fl: textSchema, role: textSchema })
+  .transform(({ lf, fl, role }) => ({ name: lf || fl, role }))
+  .catch({ name: '', role: '' });
 
 const recordSchema = z.object({
   title: textSchema,
@@ -28,7 +31,7 @@ const recordSchema = z.object({
   secondaryauthor: listSchema,
   secondaryauthorroles: listSchema,
   authors: z.array(authorSchema).catch([]),
-  originalisbn: textSchema,
+  originalisbn: listSchema,
   isbn: listSchema,
   ean: listSchema,
   date: textSchema,
@@ -59,12 +62,12 @@ function convertToCells(record: BookRecord): Record<string, string> {
   const secondaryAuthors = record.secondaryauthor.join('|');
   return {
     title: record.title,
-    'primary author': record.primaryauthor || (firstAuthor?.lf ?? ''),
-    'secondary author': secondaryAuthors || otherAuthors.map(({ lf }) => lf).join('|'),
+    'primary author': record.primaryauthor || (firstAuthor?.name ?? ''),
+    'secondary author': secondaryAuthors || otherAuthors.map(({ name }) => name).join('|'),
     'secondary author roles': secondaryAuthors
       ? record.secondaryauthorroles.join('|')
       : otherAuthors.map(({ role }) => role).join('|'),
-    isbns: [...record.isbn, record.originalisbn, ...record.ean].join(','),
+    isbns: [...record.isbn, ...record.originalisbn, ...record.ean].join(','),
     date: record.date,
     publication: record.publication,
     'page count': record.pages,

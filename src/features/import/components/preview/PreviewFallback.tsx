@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/controls/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
+import { RejectedFileState } from '@/components/feedback/RejectedFileState';
 import { SkeletonCards } from '@/components/feedback/Skeleton';
 import { PickedFileCard } from '@/components/layout/PickedFileCard';
 import { Screen } from '@/components/layout/Screen';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import type { FileSelection } from '../../hooks/useFileSelection';
 import type { PreviewState, ReadyPreview } from '../../hooks/useImportPreview';
@@ -23,22 +21,23 @@ export function PreviewFallback({
   selection,
   onChangeFile,
 }: PreviewFallbackProps): ReactElement {
-  useAnnouncement(state.status === 'rejected' ? state.error.message : null);
   return (
     <Screen title="Import">
-      <PickedFileCard document={selection.document} onChangeFile={onChangeFile} />
+      <PickedFileCard
+        document={selection.document}
+        description={state.status === 'loading' ? 'Reading the file' : undefined}
+        onChangeFile={onChangeFile}
+      />
       {state.status === 'loading' && <SkeletonCards />}
       {state.status === 'failed' && (
         <ErrorState title="This file could not be read" onRetry={state.retry} />
       )}
       {state.status === 'rejected' && (
-        <EmptyState
-          illustration="inkBlot"
+        <RejectedFileState
           title={state.error.title}
           message={state.error.explanation}
-        >
-          <Button label="Choose another file" onPress={onChangeFile} />
-        </EmptyState>
+          onChangeFile={onChangeFile}
+        />
       )}
     </Screen>
   );

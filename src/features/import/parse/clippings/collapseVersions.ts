@@ -1,3 +1,5 @@
+import { processItems, type LongTask } from '@/domain/longTask';
+
 import type { ImportIssue, IssueReason } from '../../importIssues';
 import type { ParsedAnnotation, ParsedBook } from '../ParsedFile';
 import { formatPosition } from './position';
@@ -10,7 +12,11 @@ function isExactRepeat(first: ParsedAnnotation, second: ParsedAnnotation): boole
 }
 
 /** Keeps the last version of each highlight and note, and appends the others to `issues`. */
-export function collapseVersions(book: ParsedBook, issues: ImportIssue[]): ParsedBook {
+export async function collapseVersions(
+  book: ParsedBook,
+  issues: ImportIssue[],
+  task: LongTask,
+): Promise<ParsedBook> {
   const index = createVersionIndex<ParsedAnnotation>();
   const keptAnnotations = new Set<ParsedAnnotation>();
 
@@ -18,11 +24,10 @@ export function collapseVersions(book: ParsedBook, issues: ImportIssue[]): Parse
     issues.push({ reason, rowNumber, subject: book.details.title, detail: text });
   }
 
-  for (const annotation of book.annotations) {
+  await processItems(book.annotations, task, (annotation) => {
     const versions = index.findVersions(annotation).filter((item) => keptAnnotations.has(item));
     if (versions.some((version) => isExactRepeat(version, annotation))) {
-      reportIssue('repeated', annotation);
-      continue;
+      return reportIssue('repeated', annotation);
     }
     for (const version of versions) {
       reportIssue('superseded', version);
@@ -34,6 +39,6 @@ export function collapseVersions(book: ParsedBook, issues: ImportIssue[]): Parse
     }
     keptAnnotations.add(annotation);
     index.addItem(annotation);
-  }
+  });
   return { ...book, annotations: [...keptAnnotations] };
 }

@@ -1,3 +1,5 @@
+import { processItems, type LongTask } from '@/domain/longTask';
+
 import { parseMetadataLine, type ClippingMetadata } from './metadataLine';
 
 export const ENTRY_SEPARATOR = '==========';
@@ -18,21 +20,29 @@ export interface ClippingEntry {
   text: string;
 }
 
-export function splitEntries(text: string): EntryLines[] {
+export async function splitEntries(text: string, task: LongTask): Promise<EntryLines[]> {
   const entries: EntryLines[] = [];
   let entry: EntryLines | null = null;
+  let lineNumber = 0;
   // A Kindle writes a byte order mark before many entries, and NUL bytes after a power loss.
   const lines = text.replaceAll('\uFEFF', '').replaceAll('\0', '').split('\n');
-  lines.forEach((line, index) => {
-    const trimmedLine = line.trimEnd();
-    if (trimmedLine === ENTRY_SEPARATOR) {
-      entry = null;
-    } else if (entry) {
-      entry.lines.push(line);
-    } else if (trimmedLine !== '') {
-      entry = { lineNumber: index + 1, lines: [line] };
-      entries.push(entry);
-    }
+
+  function startEntry(line: string): void {
+    entry = line.trim() === '' ? null : { lineNumber, lines: [line] };
+    if (entry) entries.push(entry);
+  }
+
+  /** Where two files were joined, the next header can follow the separator on its line. */
+  function isSeparator(line: string, nextLine = ''): boolean {
+    if (!line.startsWith(ENTRY_SEPARATOR)) return false;
+    return line.trimEnd() === ENTRY_SEPARATOR || parseMetadataLine(nextLine) !== null;
+  }
+
+  await processItems(lines, task, (line) => {
+    lineNumber += 1;
+    if (isSeparator(line, lines[lineNumber])) startEntry(line.slice(ENTRY_SEPARATOR.length));
+    else if (entry) entry.lines.push(line);
+    else startEntry(line);
   });
   return entries;
 }

@@ -6,6 +6,7 @@ import { readContent } from '@test/importPipeline';
 import { parseMetadataLine } from './metadataLine';
 import { formatPosition, parseStoredPosition } from './position';
 import { filterIssues } from '../../importIssues';
+import { MAX_TEXT_LENGTH } from '../bookCollector';
 
 async function readTexts(entries: ClippingFields[]) {
   const { books } = await readContent(buildClippings(entries));
@@ -32,6 +33,27 @@ describe('parseClippings', () => {
     ]);
 
     expect(texts).toEqual(['Die Leiter']);
+  });
+
+  it.each([
+    '<このアイテムのクリップの上限に達しました>',
+    '<Вы достигли максимального количества элементов буфера обмена для этого содержимого>',
+  ])('removes the appended limit message %s', async (message) => {
+    expect(await readTexts([{ text: `The ladder ${message}` }])).toEqual(['The ladder']);
+  });
+
+  it('separates two files that were joined without a line break', async () => {
+    const content = buildClippings([{}]).trimEnd() + buildClippings([{ header: 'Embers (A)' }]);
+
+    const { books } = await readContent(content);
+
+    expect(books.map(({ details }) => details.title)).toEqual(['The Salt Road', 'Embers']);
+  });
+
+  it('reports a highlight that exceeds MAX_TEXT_LENGTH', async () => {
+    const file = await readContent(buildClippings([{ text: 'a'.repeat(MAX_TEXT_LENGTH + 1) }]));
+
+    expect(file).toMatchObject({ books: [], issues: [{ reason: 'tooLong' }] });
   });
 
   it('groups entries whose headers spell one book differently', async () => {

@@ -1,7 +1,7 @@
-import { processItems, type LongTask } from '@/domain/longTask';
+import { processItems, processSlowItems, type LongTask } from '@/domain/longTask';
 
 import type { ImportIssue, IssueReason } from '../../importIssues';
-import { createBookCollector, hasOverlongName } from '../bookCollector';
+import { createBookCollector, hasOverlongDetails, isOverlongText } from '../bookCollector';
 import type { BookDetails, ParsedBook, ParsedFile } from '../ParsedFile';
 import { isLimitMessage, listLimitMessages, removeLimitMessage } from './clippingLimit';
 import { collapseVersions } from './collapseVersions';
@@ -54,13 +54,15 @@ async function groupEntriesByBook(
 
     const skipReason = findSkipReason(entry);
     if (skipReason) return reportIssue(skipReason);
-    if (hasOverlongName(details)) return reportIssue('nameTooLong');
+    if (isOverlongText(entry.text)) return reportIssue('tooLong');
+    if (!booksByDetails.has(details) && hasOverlongDetails(details)) return reportIssue('tooLong');
 
     const type = kind === 'note' ? 'note' : 'quote';
     const text = type === 'note' ? entry.text : removeLimitMessage(entry.text, limitMessages);
     if (text !== entry.text) reportIssue('truncatedHighlight');
     if (createdAt === null) reportIssue('unreadableDate');
-    if ([headerLine, text].some(hasUnreadableCharacters)) reportIssue('unreadableCharacters');
+    if (hasUnreadableCharacters(headerLine) || hasUnreadableCharacters(text))
+      reportIssue('unreadableCharacters');
 
     const book = booksByDetails.get(details) ?? collector.addBook(rowNumber, details);
     booksByDetails.set(details, book);
@@ -73,20 +75,23 @@ async function groupEntriesByBook(
 export async function parseClippings(text: string, task: LongTask): Promise<ParsedFile> {
   const issues: ImportIssue[] = [];
   const entries: ClippingEntry[] = [];
-  const allEntryLines = splitEntries(text);
+  const allEntryLines = await splitEntries(text, task);
   await processItems(allEntryLines, task, (entryLines) => {
     const entry = parseEntry(entryLines);
     const { lineNumber: rowNumber, lines } = entryLines;
     if (entry) entries.push(entry);
     else issues.push({ reason: 'malformedEntry', rowNumber, subject: lines[0] ?? '' });
   });
-  const books = await groupEntriesByBook(entries, issues, task);
+  const books: ParsedBook[] = [];
+  await processSlowItems(await groupEntriesByBook(entries, issues, task), task, async (book) => {
+    books.push(await collapseVersions(book, issues, task));
+  });
 
   return {
     source: 'clippings',
     rowUnit: 'Line',
     entryCount: allEntryLines.length,
-    books: books.map((book) => collapseVersions(book, issues)),
+    books,
     issues,
     ambiguousDate: null,
     ignoredColumns: [],

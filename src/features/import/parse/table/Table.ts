@@ -27,6 +27,15 @@ export function createParserConfig(delimiter: string): ParseConfig<string[]> {
   return { delimiter, newline: '\n', fastMode: false };
 }
 
+/** The delimiter of Excel in locales that have a decimal comma. */
+export const WRAPPER_DELIMITER = ';';
+
+/** Returns the line that a spreadsheet split into `cells` and padded with empty ones. */
+export function joinWrappedCells(cells: readonly string[]): string {
+  const lastFilledIndex = cells.map(Boolean).lastIndexOf(true);
+  return cells.slice(0, lastFilledIndex + 1).join(WRAPPER_DELIMITER);
+}
+
 /** The legacy LibraryThing CSV wraps its column names in apostrophes. */
 function createColumnKey(columnName: string): string {
   return columnName.toLowerCase().replace(/[\s_'"-]/g, '');

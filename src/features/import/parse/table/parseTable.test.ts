@@ -3,6 +3,8 @@ import fc from 'fast-check';
 import { buildGoodreadsCsv } from '@test/importFiles';
 import { readContent } from '@test/importPipeline';
 
+import { MAX_NAME_COUNT, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../bookCollector';
+
 const GOODREADS_HEADER = 'Title,Author,Exclusive Shelf,My Review';
 const LIBRARY_THING_HEADER = 'Title\tPrimary Author\tReview';
 
@@ -75,7 +77,7 @@ describe('a row that repeats a book', () => {
     expect(await readNoteTexts(content)).toEqual(['First.', 'Second.']);
   });
 
-  it('gives its status to a book that was only wanted', async () => {
+  it('gives its status to a book with status "want"', async () => {
     expect((await readContent(content)).books).toMatchObject([{ details: { status: 'read' } }]);
   });
 });
@@ -109,7 +111,7 @@ it('reads a LibraryThing TSV in which a spreadsheet has quoted a line break', as
 it('lists a row whose title exceeds 2,000 characters as an error', async () => {
   const file = await readContent(buildGoodreadsCsv([{ Title: 'x'.repeat(2001) }]));
 
-  expect(file).toMatchObject({ books: [], issues: [{ reason: 'nameTooLong' }] });
+  expect(file).toMatchObject({ books: [], issues: [{ reason: 'tooLong' }] });
 });
 
 it('numbers rows continuously through a long file', async () => {
@@ -170,4 +172,38 @@ it('keeps any review without markup exactly', async () => {
       expect(await readNoteTexts(buildGoodreadsCsv([{ 'My Review': review }]))).toEqual([review]);
     }),
   );
+});
+
+it('keeps the commas of a title that is the only value in its row', async () => {
+  const { books } = await readContent('title,rating,tags\n"Eat, Pray, Love","",""');
+
+  expect(books[0]?.details).toMatchObject({ title: 'Eat, Pray, Love', tags: [] });
+});
+
+it('finds the header below a title row that has the cell "Title"', async () => {
+  const { books } = await readContent(
+    'Title,My library,\nauthors,title,rating\nJane Austen,Emma,4',
+  );
+
+  expect(books.map(({ details }) => details)).toMatchObject([{ title: 'Emma', rating: 4 }]);
+});
+
+it.each([
+  ['an author without "lf"', { authors: [{ fl: 'Jane Austen' }] }, { authors: ['Jane Austen'] }],
+  ['false for an empty field', { publication: false }, { publisher: null }],
+  ['a list in "originalisbn"', { originalisbn: ['000000913X'] }, { isbn13: '9780000009135' }],
+])('reads a LibraryThing JSON record with %s', async (_, fields, expected) => {
+  const content = JSON.stringify({ 1: { books_id: '1', title: 'Emma', ...fields } });
+
+  expect((await readContent(content)).books[0]?.details).toMatchObject(expected);
+});
+
+it.each([
+  ['MAX_TEXT_LENGTH', { 'My Review': 'a'.repeat(MAX_TEXT_LENGTH + 1) }],
+  ['MAX_NAME_LENGTH', { Publisher: 'a'.repeat(MAX_NAME_LENGTH + 1) }],
+  ['MAX_NAME_COUNT', { Bookshelves: [...Array(MAX_NAME_COUNT + 1).keys()].join() }],
+])('reports a row that exceeds %s', async (_, row) => {
+  const file = await readContent(buildGoodreadsCsv([row]));
+
+  expect(file).toMatchObject({ books: [], issues: [{ reason: 'tooLong', rowNumber: 2 }] });
 });

@@ -2,7 +2,7 @@ import { mapBatches, processItems, type LongTask } from '@/domain/longTask';
 
 import type { ImportIssue, IssueReason } from '../../importIssues';
 import type { CellReader, TableSource } from '../../sources/TableSource';
-import { createBookCollector, hasOverlongName } from '../bookCollector';
+import { createBookCollector, hasOverlongDetails, isOverlongText } from '../bookCollector';
 import { NO_POSITION } from '../clippings/position';
 import type { ParsedFile, ParseOptions } from '../ParsedFile';
 import { mapRow } from './mapRow';
@@ -99,7 +99,9 @@ export async function parseTable(
     if (!isAligned(row)) return reportIssue('columnCount');
 
     const { details, noteTexts } = mapRow(readCell, source, dateOrder, reportIssue);
-    if (hasOverlongName(details)) return reportIssue('nameTooLong');
+    if (hasOverlongDetails(details) || noteTexts.some(isOverlongText)) {
+      return reportIssue('tooLong');
+    }
     const { rowNumber: firstRowNumber, annotations } = collector.addBook(rowNumber, details);
     if (firstRowNumber !== rowNumber) reportIssue('duplicateRow');
     for (const text of noteTexts) {

@@ -10,6 +10,10 @@ import type { TableHeader } from './tableHeader';
 const ROWS_PER_CHUNK = 1000;
 /** Each unclosed quotation mark can cost a scan to the end of the file. */
 const MAX_UNCLOSED_QUOTE_COUNT = 100;
+/** With fewer columns, a row that has only the title "Eat, Pray, Love" would look wrapped. */
+const MIN_WRAPPED_COLUMN_COUNT = 8;
+
+type RowFormat = Pick<TableHeader, 'delimiter' | 'columnNames'>;
 
 interface Chunk {
   rows: RowContent[];
@@ -19,7 +23,7 @@ interface Chunk {
 }
 
 /** An unclosed quotation mark would swallow the rows after it, so its line ends the chunk. */
-function readChunk(text: string, { delimiter, columnNames }: TableHeader): Chunk {
+function readChunk(text: string, { delimiter, columnNames }: RowFormat): Chunk {
   const chunk: Chunk = { rows: [], endOffset: text.length, hasUnclosedQuote: false };
   let rowStart = 0;
   Papa.parse<string[]>(text, {
@@ -43,9 +47,12 @@ function readChunk(text: string, { delimiter, columnNames }: TableHeader): Chunk
 }
 
 /** A spreadsheet that did not recognise the delimiter saves each row as one quoted field. */
-function unwrapRow(row: RowContent, { delimiter, columnNames }: TableHeader): RowContent {
+function unwrapRow(row: RowContent, { delimiter, columnNames }: RowFormat): RowContent {
   const [firstCell = ''] = row.cells;
-  if (row.defect || row.cells.some((cell, index) => index > 0 && cell !== '')) return row;
+  const isSingleCell = firstCell !== '' && row.cells.every((cell, index) => index === 0 || !cell);
+  const isOrdinaryRow =
+    row.cells.length === columnNames.length && columnNames.length < MIN_WRAPPED_COLUMN_COUNT;
+  if (row.defect || !isSingleCell || isOrdinaryRow) return row;
   const cells = [delimiter, ',']
     .map((candidate) => Papa.parse<string[]>(firstCell, createParserConfig(candidate)).data[0])
     .find((candidateCells) => candidateCells?.length === columnNames.length);
@@ -55,7 +62,7 @@ function unwrapRow(row: RowContent, { delimiter, columnNames }: TableHeader): Ro
 /** Reads `text` with the quoting of RFC 4180. */
 export async function readQuotedRows(
   text: string,
-  header: TableHeader,
+  format: RowFormat,
   task: LongTask,
 ): Promise<RowContent[]> {
   const rows: RowContent[] = [];
@@ -63,8 +70,8 @@ export async function readQuotedRows(
   for (let offset = 0; offset < text.length;) {
     if (offset > 0) await yieldToEventLoop();
     throwIfCancelled(task);
-    const chunk = readChunk(text.slice(offset), header);
-    rows.push(...chunk.rows.map((row) => unwrapRow(row, header)));
+    const chunk = readChunk(text.slice(offset), format);
+    rows.push(...chunk.rows.map((row) => unwrapRow(row, format)));
     offset += chunk.endOffset;
 
     if (chunk.hasUnclosedQuote) unclosedQuoteCount += 1;

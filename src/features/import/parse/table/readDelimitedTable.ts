@@ -1,9 +1,17 @@
 import Papa from 'papaparse';
 
-import { mapBatches, type LongTask } from '@/domain/longTask';
+import { mapBatches, processItems, type LongTask } from '@/domain/longTask';
 
 import { readQuotedRows } from './quotedRows';
-import { createParserConfig, getColumnIndex, type RowContent, type Table } from './Table';
+import {
+  createParserConfig,
+  getColumnIndex,
+  joinWrappedCells,
+  WRAPPER_DELIMITER,
+  type RowContent,
+  type Table,
+  type TableRow,
+} from './Table';
 import type { TableHeader } from './tableHeader';
 
 function isBlank(cells: readonly string[]): boolean {
@@ -45,6 +53,11 @@ async function readRows(text: string, header: TableHeader, task: LongTask): Prom
     : rows.map((cells) => ({ cells }));
 }
 
+async function unwrapLines(text: string, task: LongTask): Promise<string> {
+  const rows = await readQuotedRows(text, { delimiter: WRAPPER_DELIMITER, columnNames: [] }, task);
+  return rows.map(({ cells }) => joinWrappedCells(cells)).join('\n');
+}
+
 /** Reads the rows after `header`, numbered as a spreadsheet shows them. `text` has LF line ends. */
 export async function readDelimitedTable(
   text: string,
@@ -53,16 +66,17 @@ export async function readDelimitedTable(
 ): Promise<Table> {
   const { lineIndex, columnNames } = header;
   const bodyStart = text.split('\n', lineIndex + 1).join('\n').length + 1;
-  const rows = await readRows(text.slice(bodyStart), header, task);
+  const savedBody = text.slice(bodyStart);
+  const body = header.isWrapped ? await unwrapLines(savedBody, task) : savedBody;
   // Two exports that were joined repeat the header.
   const isHeader = (cells: string[]): boolean =>
     columnNames.every((name, index) => cells[index]?.trim() === name.trim());
 
-  return {
-    rowUnit: 'Row',
-    columnNames,
-    rows: rows
-      .map((row, index) => ({ ...row, rowNumber: lineIndex + index + 2 }))
-      .filter(({ cells }) => !isBlank(cells) && !isHeader(cells)),
-  };
+  const rows: TableRow[] = [];
+  let rowNumber = lineIndex + 1;
+  await processItems(await readRows(body, header, task), task, (row) => {
+    rowNumber += 1;
+    if (!isBlank(row.cells) && !isHeader(row.cells)) rows.push({ ...row, rowNumber });
+  });
+  return { rowUnit: 'Row', columnNames, rows };
 }

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import type { ImportSourceType } from '@/domain/importJob';
 
-import { createParserConfig, hasColumn } from './Table';
+import { createParserConfig, hasColumn, joinWrappedCells, WRAPPER_DELIMITER } from './Table';
 import { CALIBRE } from '../../sources/calibre';
 import { ENDLEAF } from '../../sources/endleaf';
 import { GOODREADS } from '../../sources/goodreads';
@@ -12,11 +12,15 @@ import type { TableSource } from '../../sources/TableSource';
 
 const TABLE_SOURCES = [GOODREADS, STORY_GRAPH, LIBRARY_THING, CALIBRE, ENDLEAF];
 const DELIMITERS = [',', '\t', ';', '|'];
+/** One cell, which is quoted or followed by empty cells. */
+const WRAPPED_LINE_PATTERN = /^(?:"(?:[^"]|"")+";*|[^";]+;+)$/;
 
 export interface TableHeader {
   lineIndex: number;
   delimiter: string;
   columnNames: string[];
+  /** A spreadsheet that splits at WRAPPER_DELIMITER has saved the lines of a CSV file as cells. */
+  isWrapped: boolean;
   /** Null when no signature column is present. */
   source: TableSource | null;
 }
@@ -29,17 +33,32 @@ export function detectSource(columnNames: readonly string[]): TableSource | null
   return source ?? null;
 }
 
+function splitLine(line: string, delimiter: string): string[] {
+  return Papa.parse<string[]>(line, createParserConfig(delimiter)).data[0] ?? [];
+}
+
+function listHeaderCandidates(line: string, lineIndex: number): TableHeader[] {
+  if (!line.toLowerCase().includes('title')) return [];
+  const isWrapped = line.includes(',') && WRAPPED_LINE_PATTERN.test(line);
+  const headerText = isWrapped ? joinWrappedCells(splitLine(line, WRAPPER_DELIMITER)) : line;
+  return DELIMITERS.flatMap((delimiter) => {
+    const columnNames = splitLine(headerText, delimiter);
+    if (!hasColumn(columnNames, 'title')) return [];
+    return [{ lineIndex, delimiter, columnNames, isWrapped, source: detectSource(columnNames) }];
+  });
+}
+
+function countNamedColumns({ columnNames }: TableHeader): number {
+  return columnNames.filter(Boolean).length;
+}
+
 /** Finds the line that has a title column. It can follow a title row or a "sep=" line. */
 export function findTableHeader(lines: readonly string[]): TableHeader | null {
-  const headers = lines.flatMap((line, lineIndex) => {
-    if (!line.toLowerCase().includes('title')) return [];
-    return DELIMITERS.flatMap((delimiter) => {
-      const [columnNames = []] = Papa.parse<string[]>(line, createParserConfig(delimiter)).data;
-      if (!hasColumn(columnNames, 'title')) return [];
-      return [{ lineIndex, delimiter, columnNames, source: detectSource(columnNames) }];
-    });
-  });
-  return headers.find(({ source }) => source !== null) ?? headers[0] ?? null;
+  const headers = lines.flatMap(listHeaderCandidates);
+  const [widestHeader = null] = [...headers].sort(
+    (first, second) => countNamedColumns(second) - countNamedColumns(first),
+  );
+  return headers.find(({ source }) => source !== null) ?? widestHeader;
 }
 
 /** For a header without a signature column. Only Calibre writes "title" in lower case. */

@@ -1,7 +1,7 @@
 import { isSameBook, type BookIdentity } from '@/domain/duplicates';
 
 /** Applies the duplicate rule without comparing against every book. */
-export interface BookIndex<Item> {
+export interface DuplicateIndex<Item> {
   addBook(identity: BookIdentity, item: Item): void;
   /** Books with the same ISBN come first. */
   findBooks(identity: BookIdentity): Item[];
@@ -13,7 +13,7 @@ function listLookupKeys({ isbn13, titleKey, surnameKey }: BookIdentity): string[
 }
 
 /** Adding an item again replaces its identity. */
-export function createBookIndex<Item>(): BookIndex<Item> {
+export function createDuplicateIndex<Item>(): DuplicateIndex<Item> {
   const itemsByKey = new Map<string, Set<Item>>();
   const identities = new Map<Item, BookIdentity>();
 
