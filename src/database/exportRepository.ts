@@ -53,6 +53,14 @@ export async function listBookIdsByTitle(reader: SqlReader): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
+export async function listLinkedBookIds(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.query<{ id: string }>(
+    `SELECT fromBookId AS id FROM crossRefs WHERE deleted = 0
+     UNION SELECT toBookId FROM crossRefs WHERE deleted = 0`,
+  );
+  return rows.map(({ id }) => id);
+}
+
 /** Omits deleted books. */
 export function listBooksByTitle(reader: SqlReader, bookIds: readonly string[]): Promise<Book[]> {
   // "deleted = 0" would make SQLite scan the whole partial index on titleSortKey.

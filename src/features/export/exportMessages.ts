@@ -1,17 +1,9 @@
-import { formatCount, formatList } from '@/domain/formatting';
-import { RECORD_TYPES, type LibraryRecord, type RecordType } from '@/domain/records';
+import { formatRecordCounts } from '@/domain/formatting';
+import type { LibraryRecord, RecordType } from '@/domain/records';
 
 import { MAX_ARCHIVE_BYTES, MEGABYTE, type RejectionReason } from './backup/backupFormat';
 
 type RecordCounts = Record<RecordType, number>;
-
-const RECORD_NAMES: Record<RecordType, string> = {
-  book: 'book',
-  note: 'note',
-  quote: 'quote',
-  crossRef: 'cross-reference',
-  researchLink: 'research link',
-};
 
 export const SIZE_LIMIT_TEXT = `${MAX_ARCHIVE_BYTES / MEGABYTE} MB`;
 
@@ -40,15 +32,6 @@ export function countRecordsByType(records: readonly LibraryRecord[]): RecordCou
   return counts;
 }
 
-/** For example "2 books and 1 quote". Omits counts of zero. */
-export function describeCounts(counts: Partial<RecordCounts>): string {
-  const phrases = RECORD_TYPES.flatMap((type) => {
-    const count = counts[type];
-    return count ? [formatCount(count, RECORD_NAMES[type])] : [];
-  });
-  return formatList(phrases);
-}
-
 export function describeRecords(records: readonly LibraryRecord[]): string {
-  return describeCounts(countRecordsByType(records));
+  return formatRecordCounts(countRecordsByType(records));
 }

@@ -1,4 +1,5 @@
 import { getRecords } from '@/database/readRecords';
+import { isSameValue } from '@/domain/changedFields';
 import { groupByKey } from '@/domain/collections';
 import { processBatches, type LongTask } from '@/domain/longTask';
 import type { LibraryRecord } from '@/domain/records';
@@ -28,7 +29,7 @@ function hasSameContent(first: LibraryRecord, second: Record<string, unknown>): 
     ([field, value]) =>
       METADATA_FIELDS.has(field) ||
       (hasFetchedCover && field === 'coverUri') ||
-      JSON.stringify(value) === JSON.stringify(second[field]),
+      isSameValue(value, second[field]),
   );
 }
 

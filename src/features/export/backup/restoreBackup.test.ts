@@ -230,3 +230,13 @@ describe('atomicity', () => {
     expect(await device.fileSystem.listFiles(USER_COVER_DIRECTORY)).toEqual([]);
   });
 });
+
+it('keeps a later rating as a conflict copy when it reverts the book', async () => {
+  const { device, archive } = await editAfterBackup([{ ...book, rating: 5 }]);
+
+  await restoreArchive(device, archive, { revertsChanges: true });
+
+  expect(await listAllRecords(device)).toContainEqual(
+    expect.objectContaining({ rating: 5, deletionReason: 'conflict' }),
+  );
+});

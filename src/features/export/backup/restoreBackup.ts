@@ -1,5 +1,6 @@
 import type { Transaction } from '@/database/Database';
 import { saveRecords } from '@/database/writeRecords';
+import { groupByKey } from '@/domain/collections';
 import { createUserCoverPath } from '@/domain/coverPaths';
 import {
   createSubtask,
@@ -8,9 +9,10 @@ import {
   throwIfCancelled,
   type LongTask,
 } from '@/domain/longTask';
+import { listReferencedBookIds } from '@/domain/recordContent';
 import type { LibraryRecord } from '@/domain/records';
 import { applyRemoteRecords } from '@/features/sync/engine/applyRemoteRecords';
-import { createConflictCopy, hasDisplacedText } from '@/features/sync/engine/conflicts';
+import { createConflictCopy, hasDisplacedContent } from '@/features/sync/engine/conflicts';
 import { followMerges } from '@/features/sync/engine/merges';
 
 import type { BackupContext } from './BackupContext';
@@ -36,9 +38,12 @@ export interface RestoreResult extends Pick<RestorePlan, 'added' | 'updated' | '
   coverCount: number;
 }
 
-function listReferencedBookIds(record: LibraryRecord): string[] {
-  if (record.type === 'crossRef') return [record.fromBookId, record.toBookId];
-  return 'bookId' in record ? [record.bookId] : [];
+/** Each batch of the result writes to few pages of the indexes on bookId. */
+function orderByBook(records: readonly LibraryRecord[]): LibraryRecord[] {
+  const groups = groupByKey(records, (record) =>
+    'bookId' in record ? record.type + record.bookId : record.type,
+  );
+  return [...groups.values()].flat();
 }
 
 export function selectRecordsToRevert(plan: RestorePlan, options: RestoreOptions): LibraryRecord[] {
@@ -52,12 +57,12 @@ export function selectRecordsToRevert(plan: RestorePlan, options: RestoreOptions
 }
 
 /**
- * Saves `records` as new edits, so that they win on every device. Text that they replace goes to
+ * Saves `records` as new edits, so that they win on every device. What they replace goes to
  * Recently deleted.
  */
 async function revertRecords(transaction: Transaction, records: LibraryRecord[]): Promise<void> {
   const copies = (await pairWithLocalVersions(transaction, records)).flatMap(({ record, local }) =>
-    local && hasDisplacedText(local, record) ? [createConflictCopy(local)] : [],
+    local && hasDisplacedContent(local, record) ? [createConflictCopy(local)] : [],
   );
   await saveRecords(transaction, [...records, ...copies], 'reader');
 }
@@ -94,7 +99,7 @@ export async function restoreBackup(
       createSubtask(task, 0, PROGRESS.plan),
     );
     const mergeTask = createSubtask(task, PROGRESS.plan, PROGRESS.merge);
-    await processBatches(backup.records, mergeTask, (records) =>
+    await processBatches(orderByBook(backup.records), mergeTask, (records) =>
       applyRemoteRecords(transaction, records, { isPending: true }),
     );
 

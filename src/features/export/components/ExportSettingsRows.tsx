@@ -6,11 +6,11 @@ import { useState, type ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
 import type { LibraryCounts } from '@/database/exportRepository';
+import { formatRecordCounts } from '@/domain/formatting';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { ExportRow } from './ExportRow';
 import { exportAnnotationsCsv, exportBooksCsv } from '../csv/exportCsv';
-import { describeCounts } from '../exportMessages';
 import { useFileExport } from '../hooks/useFileExport';
 import { exportLibraryMarkdown } from '../markdown/exportMarkdown';
 
@@ -23,13 +23,13 @@ export function ExportCsvSettingsRow(): ReactElement {
     {
       icon: Book02Icon,
       title: 'Books',
-      caption: describeCounts({ book }),
+      caption: formatRecordCounts({ book }),
       onPress: () => fileExport.run(exportBooksCsv),
     },
     {
       icon: QuoteDownIcon,
       title: 'Notes and quotes',
-      caption: describeCounts({ note, quote }),
+      caption: formatRecordCounts({ note, quote }),
       onPress: () => fileExport.run(exportAnnotationsCsv),
     },
   ];

@@ -8,6 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { ChangeList, hasChanges } from './ChangeList';
+import { DuplicateBooksCard } from './DuplicateBooksCard';
 import type { RestoreResult } from '../backup/restoreBackup';
 
 const RESTORED_TEXT = { title: 'Backup restored', message: 'It is now part of your notebook.' };
@@ -27,8 +28,14 @@ export function RestoreSummary({ result }: { result: RestoreResult }): ReactElem
       }
     >
       <Stack>
-        <EmptyState illustration="shelf" title={title} message={message} />
+        <EmptyState
+          isCompact={hasChanges(result)}
+          illustration="shelf"
+          title={title}
+          message={message}
+        />
         {hasChanges(result) && <ChangeList changes={result} stage="done" />}
+        <DuplicateBooksCard addedRecords={result.added} />
       </Stack>
     </Screen>
   );

@@ -48,7 +48,7 @@ export function RevertOptions({
         ))}
       </ListCard>
       {options.revertsChanges && (
-        <Notice message="Any newer text that this replaces is kept in Recently deleted." />
+        <Notice message="Anything newer that this replaces is kept in Recently deleted." />
       )}
     </Section>
   );

@@ -1,6 +1,7 @@
 import { formatBookTitle, formatYear, STATUS_NAMES } from '@/domain/formatting';
 import { formatLocation } from '@/domain/locations';
 import type { Annotation, Book } from '@/domain/records';
+import { LIST_SEPARATOR } from '@/domain/spreadsheetText';
 
 import { formatIsoDate } from '../exportFormatting';
 
@@ -9,8 +10,6 @@ export type CsvRow = (string | number | null)[];
 /** Excel holds 32,767 characters in a cell, and spills a longer one into the next rows. */
 export const MAX_CELL_LENGTH = 32_000;
 
-/** A name or a tag can contain a comma. */
-const LIST_SEPARATOR = '; ';
 const TYPE_NAMES = { note: 'Note', quote: 'Quote' };
 
 export const BOOK_HEADER = [

@@ -1,5 +1,4 @@
 import { strToU8 } from 'fflate';
-import Papa from 'papaparse';
 
 import {
   listAnnotatedBooks,
@@ -25,15 +24,17 @@ import { createDatedFileName } from '../exportFormatting';
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 const BOOK_BATCH_SIZE = 25;
+/** Besides what RFC 4180 requires: some spreadsheets split at ";" and tabs, and trim spaces. */
+const NEEDS_QUOTES_PATTERN = /[",\r\n;\t]|^ | $/;
+
+function formatCell(value: CsvRow[number]): string {
+  if (value === null || value === '') return '';
+  const text = escapeCellText(String(value));
+  return NEEDS_QUOTES_PATTERN.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
 
 function encodeRows(rows: CsvRow[]): Uint8Array {
-  const escapedRows = rows.map((row) => row.map((cell) => escapeCellText(String(cell ?? ''))));
-  const csv = Papa.unparse(escapedRows, {
-    newline: LINE_END,
-    // Besides what RFC 4180 requires: some spreadsheets also split at these characters.
-    quotes: (cell: string) => /[;\t]/.test(cell),
-  });
-  return strToU8(csv + LINE_END);
+  return strToU8(rows.map((row) => row.map(formatCell).join(',') + LINE_END).join(''));
 }
 
 async function createCsvFile(

@@ -1,8 +1,12 @@
 import { strToU8 } from 'fflate';
 
 import { listLinkedBooks } from '@/database/crossRefRepository';
-import { listAnnotatedBooks, listBookIdsByTitle } from '@/database/exportRepository';
-import { processBatches, type LongTask } from '@/domain/longTask';
+import {
+  listAnnotatedBooks,
+  listBookIdsByTitle,
+  listLinkedBookIds,
+} from '@/database/exportRepository';
+import { processBatches, processSlowItems, type LongTask } from '@/domain/longTask';
 import type { SharedFile } from '@/services/ShareSheet';
 import type { SqlReader } from '@/services/SqlDatabase';
 
@@ -11,7 +15,7 @@ import { formatBookMarkdown } from './formatBookMarkdown';
 import { createDatedFileName } from '../exportFormatting';
 import { createZipWriter, ZIP_MIME_TYPE } from '../zip/zipWriter';
 
-const BOOK_BATCH_SIZE = 10;
+const BOOK_BATCH_SIZE = 25;
 
 export async function exportBookMarkdown(reader: SqlReader, bookId: string): Promise<SharedFile> {
   const [annotatedBook] = await listAnnotatedBooks(reader, [bookId]);
@@ -20,7 +24,7 @@ export async function exportBookMarkdown(reader: SqlReader, bookId: string): Pro
   return {
     name: getFileName(annotatedBook.book),
     mimeType: 'text/markdown',
-    bytes: strToU8(formatBookMarkdown(annotatedBook, await listLinkedBooks(reader, bookId))),
+    bytes: strToU8(await formatBookMarkdown(annotatedBook, await listLinkedBooks(reader, bookId))),
   };
 }
 
@@ -31,16 +35,17 @@ export async function exportLibraryMarkdown(
 ): Promise<SharedFile> {
   const zipWriter = createZipWriter();
   const getFileName = createBookFileNamer();
+  const linkedBookIds = new Set(await listLinkedBookIds(reader));
 
   async function addBooks(bookIds: string[]): Promise<void> {
-    for (const annotatedBook of await listAnnotatedBooks(reader, bookIds)) {
-      const fileName = getFileName(annotatedBook.book);
-      const linkedBooks = await listLinkedBooks(reader, annotatedBook.book.id);
-      zipWriter.addFile(
-        fileName,
-        strToU8(formatBookMarkdown(annotatedBook, linkedBooks, getFileName)),
-      );
-    }
+    const annotatedBooks = await listAnnotatedBooks(reader, bookIds);
+    await processSlowItems(annotatedBooks, { signal: task.signal }, async (annotatedBook) => {
+      const { book } = annotatedBook;
+      const fileName = getFileName(book);
+      const linkedBooks = linkedBookIds.has(book.id) ? await listLinkedBooks(reader, book.id) : [];
+      const markdown = await formatBookMarkdown(annotatedBook, linkedBooks, getFileName);
+      zipWriter.addFile(fileName, strToU8(markdown));
+    });
   }
 
   await processBatches(await listBookIdsByTitle(reader), task, addBooks, BOOK_BATCH_SIZE);

@@ -2,6 +2,7 @@ import type { LinkedBook } from '@/database/crossRefRepository';
 import type { AnnotatedBook } from '@/database/exportRepository';
 import { formatAuthors, formatBookTitle, joinDetails, STATUS_NAMES } from '@/domain/formatting';
 import { formatLocation } from '@/domain/locations';
+import { mapBatches } from '@/domain/longTask';
 import type { Annotation, Book, Note, Quote } from '@/domain/records';
 
 import type { BookFileNamer } from './bookFileNames';
@@ -68,18 +69,21 @@ function formatLinkedBook({ book, crossRef }: LinkedBook, getFileName?: BookFile
 }
 
 /** With `getFileName`, each cross-reference links to the file of the other book. */
-export function formatBookMarkdown(
+export async function formatBookMarkdown(
   { book, quotes, notes }: AnnotatedBook,
   linkedBooks: readonly LinkedBook[],
   getFileName?: BookFileNamer,
-): string {
+): Promise<string> {
+  // One book can have thousands of quotes.
+  const quoteEntries = await mapBatches(quotes, {}, (batch) => batch.map(formatQuote));
+  const noteEntries = await mapBatches(notes, {}, (batch) => batch.map(formatNote));
   const crossRefs = linkedBooks.map((linkedBook) => formatLinkedBook(linkedBook, getFileName));
   const markdown = joinBlocks([
     formatProperties(book),
     `# ${escapeInlineMarkdown(formatBookTitle(book))}`,
     escapeInlineMarkdown(formatAuthors(book.authors)),
-    formatSection('Quotes', quotes.map(formatQuote)),
-    formatSection('Notes', notes.map(formatNote)),
+    formatSection('Quotes', quoteEntries),
+    formatSection('Notes', noteEntries),
     formatSection('Cross-references', crossRefs),
   ]);
   return `${markdown}\n`;

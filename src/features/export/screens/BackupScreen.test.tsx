@@ -68,6 +68,15 @@ it('shows restored books in the library', async () => {
   expect(await screen.findByRole('button', { name: /^The Salt Road/ })).toBeVisible();
 });
 
+it('leads to Duplicate books when a restored book was also added on this device', async () => {
+  await chooseBackup(archive, [buildBook()]);
+  await pressButton('Restore');
+
+  await pressButton('Review duplicates');
+
+  expect(await screen.findByRole('button', { name: 'Compare, The Salt Road' })).toBeVisible();
+});
+
 it('keeps a later deletion by default', async () => {
   await chooseBackup(archive, [book, markDeleted(quote, 'user')]);
 
