@@ -2,16 +2,16 @@ import { useRef, useState, type RefObject } from 'react';
 
 import { linkBooks } from '@/database/crossRefRepository';
 import { getRecord } from '@/database/readRecords';
-import { saveRecords } from '@/database/writeRecords';
 import { describeLengthLimit } from '@/domain/formatting';
-import { markDeleted } from '@/domain/recordContent';
-import type { CrossRef } from '@/domain/records';
+import type { BookSummary, CrossRef } from '@/domain/records';
 import { trimToNull } from '@/domain/text';
 import { MAX_LENGTHS } from '@/features/annotations/annotationDraft';
 import type { Action } from '@/hooks/useAction';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import { useWriteAction } from '@/hooks/useWriteAction';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { ensureLiveBook, saveEditorChanges } from '../editorWrites';
 
 interface CrossRefEditor {
   comment: string;
@@ -23,14 +23,14 @@ interface CrossRefEditor {
   removeLink: Action<[crossRefId: string]>;
 }
 
-/** Edits `crossRef`, or links the two books when it is undefined. */
+/** Edits `crossRef`, or links the two books when it is undefined. The arguments must not change. */
 export function useCrossRefEditor(
-  fromBookId: string,
-  toBookId: string,
+  book: BookSummary,
+  otherBook: BookSummary,
   crossRef: CrossRef | undefined,
 ): CrossRefEditor {
   const navigation = useAppNavigation();
-  const [initialComment] = useState(crossRef?.comment ?? '');
+  const initialComment = crossRef?.comment ?? '';
   const [comment, setComment] = useState(initialComment);
   const isSavedRef = useRef(false);
   const hasChanges = comment !== initialComment;
@@ -46,16 +46,15 @@ export function useCrossRefEditor(
   const saveLink = useWriteAction(async (transaction) => {
     if (isSavedRef.current) return;
     const fields = { comment: trimToNull(comment) };
+    const fromBookId = await ensureLiveBook(transaction, book);
+    const toBookId = await ensureLiveBook(transaction, otherBook);
+    if (fromBookId === toBookId)
+      throw new Error(`book with id ${toBookId} cannot be linked to itself`);
     const stored = crossRef && (await getRecord(transaction, 'crossRef', crossRef.id));
     if (!stored || stored.deleted) {
       await linkBooks(transaction, { fromBookId, toBookId, ...fields });
     } else if (hasChanges) {
-      // A comment that synced after the editor opened is kept as a conflict tombstone.
-      const hasConflict = stored.comment !== null && stored.comment !== initialComment;
-      const conflictCopies = hasConflict
-        ? [markDeleted({ ...stored, id: transaction.createUuid() }, 'conflict')]
-        : [];
-      await saveRecords(transaction, [...conflictCopies, { ...stored, ...fields }], 'reader');
+      await saveEditorChanges(transaction, stored, { comment: crossRef.comment }, fields);
     }
   }, leaveEditor);
   const removeLink = useUndoableDelete('crossRef', 'Link removed', leaveEditor);

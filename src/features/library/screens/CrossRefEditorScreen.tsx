@@ -10,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { DiscardChangesGuard } from '@/components/overlays/DiscardChangesGuard';
 import type { BookSummary, CrossRef } from '@/domain/records';
 import { useBookSummary } from '@/hooks/useBookSummary';
+import { useFirstValue } from '@/hooks/useFirstValue';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useBookDetail } from '../hooks/useBookDetail';
@@ -23,7 +24,7 @@ interface CrossRefFormProps {
 
 function CrossRefForm({ book, otherBook, crossRef }: CrossRefFormProps): ReactElement {
   const { comment, setComment, commentError, hasChanges, isSavedRef, saveLink, removeLink } =
-    useCrossRefEditor(book.id, otherBook.id, crossRef);
+    useCrossRefEditor(book, otherBook, crossRef);
   return (
     <Screen
       kind="form"
@@ -65,13 +66,13 @@ function CrossRefForm({ book, otherBook, crossRef }: CrossRefFormProps): ReactEl
 
 export function CrossRefEditorScreen({ route }: ScreenProps<'CrossRefEditor'>): ReactElement {
   const { bookId, otherBookId, crossRefId } = route.params;
-  const detail = useBookDetail(bookId);
-  const otherBook = useBookSummary(otherBookId);
-  if (!detail.data) return <RecordFallbackScreen query={detail} recordName="book" />;
-  if (!otherBook.data) return <RecordFallbackScreen query={otherBook} recordName="book" />;
+  const detailQuery = useBookDetail(bookId);
+  const otherBookQuery = useBookSummary(otherBookId);
+  const detail = useFirstValue(detailQuery.data);
+  const otherBook = useFirstValue(otherBookQuery.data);
+  if (!detail) return <RecordFallbackScreen query={detailQuery} recordName="book" />;
+  if (!otherBook) return <RecordFallbackScreen query={otherBookQuery} recordName="book" />;
 
-  const link = detail.data.linkedBooks.find(({ crossRef }) => crossRef.id === crossRefId);
-  return (
-    <CrossRefForm book={detail.data.book} otherBook={otherBook.data} crossRef={link?.crossRef} />
-  );
+  const link = detail.linkedBooks.find(({ crossRef }) => crossRef.id === crossRefId);
+  return <CrossRefForm book={detail.book} otherBook={otherBook} crossRef={link?.crossRef} />;
 }

@@ -1,4 +1,4 @@
-import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
+import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import type { ReactElement } from 'react';
 
@@ -40,7 +40,7 @@ export function PresetRow({ preset }: { preset: LinkPreset }): ReactElement {
     <ListRow
       title={preset.name}
       caption={preset.description}
-      trailing={<Icon source={PlusSignIcon} color="accent" />}
+      trailing={<Icon source={Add01Icon} color="accent" />}
       onPress={addPreset.run}
     />
   );

@@ -1,4 +1,4 @@
-import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
+import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import { useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -40,7 +40,7 @@ export function TemplateField({ control }: { control: LinkFormControl }): ReactE
             label={placeholder}
             accessibilityLabel={`Insert ${FIELD_NAMES[placeholder]}`}
             tone="accent"
-            icon={PlusSignIcon}
+            icon={Add01Icon}
             onPress={() => insertPlaceholder(placeholder)}
           />
         ))}

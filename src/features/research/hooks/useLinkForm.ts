@@ -5,9 +5,8 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { Transaction } from '@/database/Database';
 import { getRecord } from '@/database/readRecords';
 import { addResearchLink, type ResearchLinkFields } from '@/database/researchLinkRepository';
-import { saveRecords } from '@/database/writeRecords';
-import { markRestored } from '@/domain/recordContent';
 import type { ResearchLink } from '@/domain/records';
+import { saveEditorChanges } from '@/features/library/editorWrites';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
@@ -56,10 +55,10 @@ export function useLinkForm({ link, system }: LinkFormOptions): LinkFormState {
 
   async function writeLink(transaction: Transaction, fields: ResearchLinkFields): Promise<void> {
     if (link && !hasChanges) return;
-    // Another device may have deleted or purged the link while the form was open.
+    // Another device may have purged the link while the form was open.
     const stored = link && (await getRecord(transaction, 'researchLink', link.id));
     if (!stored || stored.purged) await addResearchLink(transaction, fields);
-    else await saveRecords(transaction, [markRestored({ ...stored, ...fields })], 'reader');
+    else await saveEditorChanges(transaction, stored, link, fields);
   }
 
   const saveLink = useAction(async () => {

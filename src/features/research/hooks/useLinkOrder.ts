@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
 
 import { reorderResearchLinks } from '@/database/researchLinkRepository';
 import type { ResearchLink } from '@/domain/records';
 import { useAction } from '@/hooks/useAction';
 import { useDatabase } from '@/hooks/useDatabase';
+import { announceMessage } from '@/stores/announcements';
 
 export type MoveLink = (fromIndex: number, toIndex: number) => void;
 
@@ -34,9 +34,7 @@ export function useLinkOrder(storedLinks: ResearchLink[]): {
       setOptimisticOrder(null);
       throw error;
     }
-    AccessibilityInfo.announceForAccessibility(
-      `Moved to position ${toIndex + 1} of ${links.length}`,
-    );
+    announceMessage(`Moved to position ${toIndex + 1} of ${links.length}`);
   });
 
   return { links, moveLink: moveLink.run };

@@ -1,16 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { selectRecords } from '@/database/readRecords';
 import { listResearchLinks } from '@/database/researchLinkRepository';
 import { editRecord } from '@/database/writeRecords';
+import type { ResearchLink } from '@/domain/records';
 import { fillField, pressButton, pressControl, pressTab, renderApp } from '@test/renderApp';
-
-// The list needs hooks that Reanimated's mock lacks. test/e2e/researchLinks.spec.ts covers dragging.
-jest.mock('react-native-reorderable-list', () => ({
-  ...jest.requireActual('react-native-reorderable-list'),
-  __esModule: true,
-  default: jest.requireActual('react-native').FlatList,
-  useReorderableDrag: () => jest.fn(),
-}));
 
 async function openLinks() {
   const app = await renderApp();
@@ -163,16 +157,29 @@ describe('editor', () => {
     await expectListedNames(['Open Library', 'Libraries']);
   });
 
-  it('saves an edit of a link that another device purged while the form was open', async () => {
+  async function renameLinkAfter(concurrentChanges: Partial<ResearchLink>) {
     const { database } = await openLinks();
     await pressButton(/^WorldCat,/);
     await fillField('Name', 'Libraries');
     const [, link] = await listResearchLinks(database);
     await database.runTransaction((transaction) =>
-      editRecord(transaction, 'researchLink', link.id, { deleted: true, purged: true }),
+      editRecord(transaction, 'researchLink', link.id, concurrentChanges),
     );
     await pressButton('Save');
+    await screen.findByText('Libraries');
+    return database;
+  }
+
+  it('saves an edit of a link that was purged while the form was open', async () => {
+    await renameLinkAfter({ deleted: true, purged: true });
     await expectListedNames(['Open Library', 'Libraries']);
+  });
+
+  it('keeps a name that was saved while the form was open as a conflict copy', async () => {
+    const database = await renameLinkAfter({ name: 'Holdings' });
+    expect(await selectRecords(database, 'researchLink', 'WHERE deleted')).toMatchObject([
+      { name: 'Holdings', deletionReason: 'conflict' },
+    ]);
   });
 
   it('asks before discarding typed text', async () => {

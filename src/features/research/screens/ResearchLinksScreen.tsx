@@ -1,4 +1,4 @@
-import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
+import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
@@ -20,7 +20,7 @@ export function ResearchLinksScreen({ navigation }: ScreenProps<'ResearchLinks'>
       footer={
         <Button
           label="Add link"
-          icon={PlusSignIcon}
+          icon={Add01Icon}
           onPress={() => navigation.navigate('ResearchLinkPresets')}
         />
       }
