@@ -120,6 +120,18 @@ describe('findDuplicateInLibrary', () => {
     });
   });
 
+  it('finds the book into which a duplicate was merged', async () => {
+    const mergedBook = buildBook({
+      title: 'Sel',
+      deleted: true,
+      deletionReason: 'merge',
+      mergedIntoId: book.id,
+    });
+    const database = await createSeededDatabase([book, mergedBook]);
+
+    expect(await findDuplicateInLibrary(database, mergedBook)).toMatchObject({ id: book.id });
+  });
+
   it('skips ignoredBookId', async () => {
     expect(
       await findDuplicateInLibrary(await createSeededDatabase([book]), book, book.id),

@@ -1,3 +1,4 @@
+import { createMergeResolver } from '@/domain/bookMerge';
 import {
   createBookIdentity,
   findDuplicateBook,
@@ -6,6 +7,7 @@ import {
 import type { BookStatus, BookSummary } from '@/domain/records';
 import type { SqlReader, SqlValue } from '@/services/SqlDatabase';
 
+import { listMergedBooks } from './deletedRecordRepository';
 import { createLabelCondition, type SqlCondition } from './labelRepository';
 import { JSON_LIST, type PageRange } from './sql';
 
@@ -102,6 +104,19 @@ export async function countBooksByStatus(
   return counts;
 }
 
+/** Resolves to the id of the book into which a duplicate of `candidate` was merged. */
+async function findSurvivorId(
+  reader: SqlReader,
+  candidate: DuplicateCandidate,
+): Promise<string | null> {
+  const mergedBooks = await listMergedBooks(reader);
+  const mergedBook = findDuplicateBook(
+    candidate,
+    mergedBooks.filter((book) => book.deletionReason === 'merge'),
+  );
+  return mergedBook && createMergeResolver(mergedBooks)(mergedBook.id);
+}
+
 /** `ignoredBookId` is the book being edited, which is no duplicate of itself. */
 export async function findDuplicateInLibrary(
   reader: SqlReader,
@@ -113,7 +128,13 @@ export async function findDuplicateInLibrary(
     'WHERE (isbn13 = ? OR titleKey = ?) AND NOT deleted AND id IS NOT ?',
     [candidate.isbn13, createBookIdentity(candidate).titleKey, ignoredBookId],
   );
-  return findDuplicateBook(candidate, books);
+  const duplicate = findDuplicateBook(candidate, books);
+  if (duplicate) return duplicate;
+
+  const survivorId = await findSurvivorId(reader, candidate);
+  return survivorId === null || survivorId === ignoredBookId
+    ? null
+    : getBookSummary(reader, survivorId);
 }
 
 export interface LastAddedBook {
