@@ -28,7 +28,7 @@ function listColumns(schema: { shape: object }): string[] {
 }
 
 /** Each field of a record is stored in the column of the same name. */
-export const FIELD_COLUMNS: Record<RecordType, string[]> = {
+const FIELD_COLUMNS: Record<RecordType, string[]> = {
   book: listColumns(bookSchema),
   note: listColumns(noteSchema),
   quote: listColumns(quoteSchema),

@@ -1,3 +1,4 @@
+import { isSameValue } from '@/domain/changedFields';
 import { groupByKey, splitIntoChunks } from '@/domain/collections';
 import type { RecordContent } from '@/domain/records';
 import { yieldToEventLoop } from '@/domain/scheduling';
@@ -50,8 +51,7 @@ export function applyChanges(
 
 function listRevertedFields(current: Fields, before: Fields, after: Fields): Fields {
   const names = Object.keys(after).filter(
-    (name) =>
-      before[name] !== after[name] && JSON.stringify(current[name]) === JSON.stringify(after[name]),
+    (name) => before[name] !== after[name] && isSameValue(current[name], after[name]),
   );
   return Object.fromEntries(names.map((name) => [name, before[name]]));
 }

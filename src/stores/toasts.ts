@@ -1,5 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+
+import { announceMessage } from './announcements';
 
 export interface ToastOptions {
   message: string;
@@ -7,18 +8,10 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 7000;
-
 /** Shows a short message and announces it to the screen reader. */
 export function showToast(options: ToastOptions): void {
-  const needsAttention = options.action !== undefined || options.tone === 'error';
-  Toast.show({
-    type: 'message',
-    props: options,
-    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
-  AccessibilityInfo.announceForAccessibility(options.message);
+  Toast.show({ props: options });
+  announceMessage(options.message);
 }
 
 export function showUndoToast(message: string, onUndo: () => void): void {

@@ -27,7 +27,6 @@ interface BookPickerProps {
   excludedBookIds?: readonly string[];
   /** Books to offer above the list until the reader searches. */
   suggestions?: { title: string; books: BookSummary[] };
-  onBack?: () => void;
 }
 
 /** A whole screen that searches the library for one book, with those being read first. */
@@ -37,7 +36,6 @@ export function BookPicker({
   emptyState,
   excludedBookIds = [],
   suggestions,
-  onBack,
 }: BookPickerProps): ReactElement {
   const [query, setQuery] = useState('');
   const filter = { query, excludedBookIds };
@@ -49,7 +47,6 @@ export function BookPicker({
     <Screen
       kind="form"
       title={title}
-      onBack={onBack}
       isScrollable={false}
       toolbar={
         <SearchField

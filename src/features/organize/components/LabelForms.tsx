@@ -9,9 +9,7 @@ import { Text } from '@/components/Text';
 import type { LabelUsage } from '@/database/organizeRepository';
 import { createChipsInput, findChipsError } from '@/domain/chipsInput';
 import { createLabelKey, type LabelKind } from '@/domain/labels';
-import { collapseWhitespace } from '@/domain/text';
-
-import { filterLabels } from '../hooks/useLabelManager';
+import { collapseWhitespace, filterByName } from '@/domain/text';
 
 const MAX_VISIBLE_LABELS = 20;
 
@@ -65,7 +63,7 @@ export function RenameLabelForm({
 
 export function MergeLabelForm({ kind, otherLabels, onSubmit }: LabelFormProps): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const matchingLabels = filterLabels(otherLabels, searchText).slice(0, MAX_VISIBLE_LABELS);
+  const matchingLabels = filterByName(otherLabels, searchText).slice(0, MAX_VISIBLE_LABELS);
 
   return (
     <Stack>

@@ -8,7 +8,7 @@ import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { LabelUsage } from '@/database/organizeRepository';
-import { formatCount, formatList } from '@/domain/formatting';
+import { formatRecordCounts } from '@/domain/formatting';
 import { useShowBooksWithLabel } from '@/features/library/hooks/useShowBooksWithLabel';
 import type { Disclosure } from '@/hooks/useDisclosure';
 
@@ -16,10 +16,7 @@ import { MergeLabelForm, RenameLabelForm } from './LabelForms';
 import type { LabelManager } from '../hooks/useLabelManager';
 
 export function describeLabelUsage({ bookCount, noteCount, quoteCount }: LabelUsage): string {
-  const counts = Object.entries({ book: bookCount, note: noteCount, quote: quoteCount });
-  return formatList(
-    counts.filter(([, count]) => count > 0).map(([noun, count]) => formatCount(count, noun)),
-  );
+  return formatRecordCounts({ book: bookCount, note: noteCount, quote: quoteCount });
 }
 
 interface LabelMenuProps {

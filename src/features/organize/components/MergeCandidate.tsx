@@ -9,12 +9,11 @@ import { Text } from '@/components/Text';
 import {
   formatAuthors,
   formatBookTitle,
-  formatList,
+  formatRecordCounts,
   formatYear,
   joinDetails,
   STATUS_NAMES,
 } from '@/domain/formatting';
-import { listContentCounts } from '@/features/library/contentCounts';
 import type { BookDetail } from '@/features/library/hooks/useBookDetail';
 import { useLayout } from '@/themes/layout';
 import { createThemedStyles } from '@/themes/theme';
@@ -32,7 +31,7 @@ export function MergeCandidate({
 }: MergeCandidateProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useLayout();
-  const contents = formatList(listContentCounts(counts)) || 'No notes or quotes';
+  const contents = formatRecordCounts(counts) || 'No notes or quotes';
   const title = formatBookTitle(book);
   const description = [
     formatAuthors(book.authors),

@@ -13,6 +13,7 @@ import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/domain/formatting';
+import { RESTORE_HINT } from '@/features/library/hooks/useDeleteBooks';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { TOUCH_TARGET_SIZE } from '@/themes/tokens';
 
@@ -77,7 +78,7 @@ export function SelectionBar({ bookIds, onFinished }: SelectionBarProps): ReactE
       <ConfirmDialog
         icon={Delete02Icon}
         title={`Delete ${subject}?`}
-        message="Notes, quotes and cross-references are deleted with their book."
+        message={`Notes, quotes and cross-references are deleted with their book. ${RESTORE_HINT}`}
         confirmLabel="Delete"
         onConfirm={actions.deleteBooks}
         isOpen={deleteDialog.isOpen}

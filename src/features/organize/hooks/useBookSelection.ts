@@ -5,7 +5,6 @@ import { useLayoutEffect, useState } from 'react';
 import type { BookFilter } from '@/database/bookRepository';
 import { listBookIds } from '@/database/organizeRepository';
 import { useAction } from '@/hooks/useAction';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useDatabase } from '@/hooks/useDatabase';
 import type { TabParamList } from '@/navigation/routes';
 import { useServices } from '@/services/useServices';
@@ -35,7 +34,6 @@ export function useBookSelection(filter: BookFilter, hasBooks: boolean): BookSel
     const filteredIds = await listBookIds(database, filter);
     setBookIds((previousIds) => previousIds && new Set([...previousIds, ...filteredIds]));
   }, 'The books could not be selected. Try again.');
-  useAndroidBack(isSelecting, endSelection);
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: isSelecting ? 'none' : 'flex' } });
   }, [navigation, isSelecting]);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { listLabelUsages, type LabelUsage } from '@/database/organizeRepository';
 import type { LabelKind } from '@/domain/labels';
-import { foldText } from '@/domain/text';
+import { filterByName } from '@/domain/text';
 import { replaceFilterLabel } from '@/features/library/libraryFilters';
 import { libraryViewStore } from '@/features/library/libraryViewStore';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -23,11 +23,6 @@ export interface LabelManager {
   isSaving: boolean;
   /** A null `newName` removes the label. */
   replaceLabel: (name: string, newName: string | null) => void;
-}
-
-export function filterLabels(labels: readonly LabelUsage[], searchText: string): LabelUsage[] {
-  const foldedText = foldText(searchText.trim());
-  return labels.filter(({ name }) => foldText(name).includes(foldedText));
 }
 
 export function useLabelManager(): LabelManager {
@@ -57,7 +52,7 @@ export function useLabelManager(): LabelManager {
     setSearchText,
     query,
     labels,
-    matchingLabels: filterLabels(labels, searchText),
+    matchingLabels: filterByName(labels, searchText),
     isSaving: changeLabels.isRunning,
     replaceLabel,
   };

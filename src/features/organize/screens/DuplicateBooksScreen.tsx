@@ -66,7 +66,7 @@ export function DuplicateBooksScreen({ navigation }: ScreenProps<'DuplicateBooks
             >
               <Button
                 variant="outlined"
-                label="Go to the Library"
+                label="Go to your library"
                 onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
               />
             </EmptyState>

@@ -85,7 +85,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElemen
               >
                 <Button
                   variant="outlined"
-                  label="Go to the Library"
+                  label="Go to your library"
                   onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
                 />
               </EmptyState>

@@ -22,7 +22,7 @@ export function PrivacySummary(): ReactElement {
         <ListRow
           icon={SquareLock02Icon}
           title="Your words stay yours"
-          caption="Your notebook is kept and searched on this phone. Sync copies it only to your own cloud storage."
+          caption="Your notebook is kept and searched on this phone. Sync copies it only to your own cloud storage. An iPhone’s own backup includes it, even with sync off."
         />
         <ListRow
           icon={CompassIcon}

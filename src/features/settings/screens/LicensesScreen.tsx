@@ -7,7 +7,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { joinDetails } from '@/domain/formatting';
-import { foldText } from '@/domain/text';
+import { filterByName } from '@/domain/text';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { getPackageId, loadLicenseIndex } from '../licenseIndex';
@@ -18,10 +18,7 @@ function RowDivider(): ReactElement {
 
 export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactElement {
   const [query, setQuery] = useState('');
-  const foldedQuery = foldText(query.trim());
-  const packages = loadLicenseIndex().packages.filter(({ name }) =>
-    foldText(name).includes(foldedQuery),
-  );
+  const packages = filterByName(loadLicenseIndex().packages, query);
 
   return (
     <Screen

@@ -50,7 +50,7 @@ export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
       <View style={[styles.details, !isStacked && styles.detailsBesideCover]}>
         <Text
           role="heading"
-          variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={book.title === '' || title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
           selectable
         >
           {title}

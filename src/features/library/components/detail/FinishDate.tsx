@@ -1,6 +1,7 @@
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
 import { endOfDay } from 'date-fns/endOfDay';
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
@@ -16,6 +17,11 @@ import { useTheme } from '@/themes/theme';
 interface FinishDateProps {
   finishedAt: number | null;
   onChange: (finishedAt: number | null) => void;
+}
+
+/** Short enough to fit beside the status chip. */
+function formatShortDate(timestamp: number): string {
+  return format(timestamp, isThisYear(timestamp) ? 'd MMM' : 'MMM yyyy');
 }
 
 function OpenCalendarButton({ value, onPress }: OpenButtonProps): ReactElement {
@@ -53,7 +59,6 @@ function FinishDateForm({ finishedAt, onChange }: FinishDateProps): ReactElement
 /** A chip that shows the day on which a book was finished, with the sheet that changes it. */
 export function FinishDate({ finishedAt, onChange }: FinishDateProps): ReactElement {
   const sheet = useDisclosure();
-  const dateText = finishedAt === null ? null : formatDate(finishedAt);
 
   function submitDate(nextFinishedAt: number | null): void {
     sheet.close();
@@ -63,9 +68,10 @@ export function FinishDate({ finishedAt, onChange }: FinishDateProps): ReactElem
   return (
     <>
       <Chip
-        icon={Calendar03Icon}
-        label={dateText ?? 'Add date'}
-        accessibilityLabel={dateText === null ? 'Add date finished' : `Finished ${dateText}`}
+        label={finishedAt === null ? 'Add date' : formatShortDate(finishedAt)}
+        accessibilityLabel={
+          finishedAt === null ? 'Add date finished' : `Finished ${formatDate(finishedAt)}`
+        }
         onPress={sheet.open}
       />
       <Sheet title="Date finished" isOpen={sheet.isOpen} onClose={sheet.close}>

@@ -1,6 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -8,6 +6,7 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { splitIntoChunks } from '@/domain/collections';
 import type { BookSummary } from '@/domain/records';
+import { useScrollReset } from '@/features/search/hooks/useScrollReset';
 import { useLayout } from '@/themes/layout';
 
 import { BookCardRow } from './BookCardRow';
@@ -26,17 +25,12 @@ interface BookCollectionProps {
 
 export function BookCollection({ library, facets }: BookCollectionProps): ReactElement {
   const { books, filter, sort, isGrid } = library;
-  const listRef = useRef<FlashListRef<BookSummary[]>>(null);
+  const listRef = useScrollReset<BookSummary[]>(JSON.stringify([filter, sort]));
   const { columnCount } = useGridMetrics();
   const { isNarrow } = useLayout();
   const booksPerRow = isGrid ? columnCount : 1;
   const rows = useMemo(() => splitIntoChunks(books.items, booksPerRow), [books.items, booksPerRow]);
   const RowComponent = isGrid ? BookGridRow : BookCardRow;
-
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, sort]);
 
   return (
     <ScreenList

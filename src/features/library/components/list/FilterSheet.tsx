@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { BOOK_SORTS, type BookSort } from '@/database/bookRepository';
 import { formatCount } from '@/domain/formatting';
 import type { LabelKind } from '@/domain/labels';
-import { foldText } from '@/domain/text';
+import { filterByName } from '@/domain/text';
 
 import { LabelFilterChips } from './LabelFilterChips';
 import type { Library } from '../../hooks/useLibrary';
@@ -34,10 +34,9 @@ interface FilterProps {
 function LabelSection({ kind, library, facets }: FilterProps & { kind: LabelKind }): ReactElement {
   const [query, setQuery] = useState('');
   const options = listLabelOptions(kind, facets, library.filter);
-  const foldedQuery = foldText(query.trim());
-  const visibleOptions = options
-    .filter((option) => foldText(option.name).includes(foldedQuery))
-    .filter((option, index) => index < MAX_VISIBLE_LABELS || option.isSelected);
+  const visibleOptions = filterByName(options, query).filter(
+    (option, index) => index < MAX_VISIBLE_LABELS || option.isSelected,
+  );
 
   return (
     <Section title={kind === 'tag' ? 'Tags' : 'Themes'}>
