@@ -5,7 +5,7 @@ import { useRef, type CSSProperties, type ReactElement } from 'react';
 import type { DatePickerProps } from '@/services/DatePicker';
 
 const INPUT_FORMAT = 'yyyy-MM-dd';
-const HIDDEN_INPUT_STYLE: CSSProperties = { height: 0, padding: 0, border: 0, opacity: 0 };
+const HIDDEN_INPUT_STYLE: CSSProperties = { height: 1, padding: 0, border: 0, opacity: 0 };
 
 /** Opens the browser's calendar from the app's button, as Android opens its dialog. */
 export function BrowserDatePicker(props: DatePickerProps): ReactElement {

@@ -12,6 +12,9 @@ scene('selection', async ({ app, captureState }) => {
   await app.pressButton('Add a tag or theme');
   await captureState('selection-labels');
   await app.pressButton('Close sheet');
+  await app.pressButton('Delete books');
+  await captureState('selection-delete');
+  await app.pressButton('Cancel');
   await app.pressButton('Merge two books');
   await captureState('merge-books');
 });
@@ -31,6 +34,14 @@ scene('labels', async ({ app, captureState }) => {
   await app.pressButton('Rename');
   await app.fillField('Name', 'history');
   await captureState('labels-rename');
+});
+
+scene('no labels', async ({ app, captureState }) => {
+  await app.openPreview();
+  await app.pressTab('Settings');
+  await app.pressButton(/^Tags and themes/);
+  await app.getText('No tags yet').waitFor();
+  await captureState('labels-empty');
 });
 
 scene('duplicate books', async ({ app, captureState }) => {
