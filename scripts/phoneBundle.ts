@@ -6,7 +6,7 @@ const TOOLING_SOURCE_PATTERN = /^\/(dev|test|scripts|backend)\/|^\/src\/.*\.test
 const REQUIRED_ASSET_EXTENSIONS = ['tflite', 'db', 'ttf'];
 
 interface PhoneBundle {
-  /** The bundled modules, as paths from the project root. */
+  /** Module paths from the project root. A Hermes source map omits JSON modules. */
   sources: string[];
   assetExtensions: string[];
 }
