@@ -25,26 +25,38 @@ function isDeletedWithBook(table: string): string {
       OR ${table}.deletionReason = 'importUndo' AND books.deletionReason = 'importUndo'))`;
 }
 
-function selectAnnotationEntries(type: AnnotationType): string {
+function selectDeletedAnnotations(type: AnnotationType): string {
   const table = TABLE_NAMES[type];
-  const columns = `'${type}', ${table}.id, ${table}.updatedAt`;
-  // The second SELECT finds a book that an edit on another device kept, without its contents.
-  // The third finds what one device wrote in a book that another device deleted.
   return `
-    SELECT ${columns} FROM ${table} LEFT JOIN books ON books.id = bookId
-    WHERE ${table}.deleted = 1 AND ${table}.purged = 0 AND ${isDeletedWithBook(table)} IS NOT TRUE
-    UNION ALL
+    SELECT '${type}', ${table}.id, ${table}.updatedAt
+    FROM ${table} LEFT JOIN books ON books.id = bookId
+    WHERE ${table}.deleted = 1 AND ${table}.purged = 0 AND ${isDeletedWithBook(table)} IS NOT TRUE`;
+}
+
+/**
+ * What remains when one device deletes a book that another is using: first a book that an edit
+ * kept without its contents, then an annotation that was written in a deleted book.
+ */
+function selectDeletionConflicts(type: AnnotationType): string {
+  const table = TABLE_NAMES[type];
+  return `
     SELECT 'book', books.id, ${table}.updatedAt FROM ${table} CROSS JOIN books ON books.id = bookId
     WHERE books.deleted = 0 AND ${isDeletedWithBook(table)}
     UNION ALL
-    SELECT ${columns} FROM books CROSS JOIN ${table} ON bookId = books.id
+    SELECT '${type}', ${table}.id, ${table}.updatedAt FROM books CROSS JOIN ${table} ON bookId = books.id
     WHERE books.deleted = 1 AND ${table}.deleted = 0`;
 }
 
+const DELETION_CONFLICT_SELECTIONS = [
+  selectDeletionConflicts('note'),
+  selectDeletionConflicts('quote'),
+];
+
 const ENTRY_SELECTIONS = [
   `SELECT 'book' AS type, id, updatedAt FROM books WHERE ${isListedBook('books')}`,
-  selectAnnotationEntries('note'),
-  selectAnnotationEntries('quote'),
+  selectDeletedAnnotations('note'),
+  selectDeletedAnnotations('quote'),
+  ...DELETION_CONFLICT_SELECTIONS,
   `SELECT 'crossRef', link.id, link.updatedAt FROM crossRefs link
    JOIN books fromBook ON fromBook.id = fromBookId JOIN books toBook ON toBook.id = toBookId
    WHERE link.comment IS NOT NULL AND (link.deleted OR fromBook.deleted OR toBook.deleted)
@@ -117,10 +129,13 @@ export async function getCoverPath(reader: SqlReader, bookId: string): Promise<s
   return row?.coverPath ?? null;
 }
 
-export function countConflictCopies(reader: SqlReader): Promise<number> {
-  const selections = Object.values(TABLE_NAMES).map(
-    (table) =>
-      `SELECT id FROM ${table} WHERE deleted = 1 AND purged = 0 AND deletionReason = 'conflict'`,
+/** Counts the records that are in Recently deleted because of concurrent changes. */
+export function countConflicts(reader: SqlReader): Promise<number> {
+  const copySelections = Object.entries(TABLE_NAMES).map(
+    ([type, table]) =>
+      `SELECT '${type}', id, updatedAt FROM ${table}
+       WHERE deleted = 1 AND purged = 0 AND deletionReason = 'conflict'`,
   );
+  const selections = [...copySelections, ...DELETION_CONFLICT_SELECTIONS];
   return countRows(reader, `FROM (${selections.join(' UNION ALL ')})`);
 }

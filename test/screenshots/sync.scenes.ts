@@ -7,6 +7,12 @@ const BADGES = {
   newerFormat: 'Update needed',
 };
 
+async function rateSampleBook(device: AppDriver, rating: string) {
+  await device.pressButton(/^The Salt Regent/);
+  await device.pressControl('radio', rating);
+  await device.pressButton('Back');
+}
+
 scene('iCloud sync', async ({ app, captureState }) => {
   await app.openPreview({ library: 'sample' });
   await app.pressTab('Settings');
@@ -21,6 +27,18 @@ scene('iCloud sync', async ({ app, captureState }) => {
   await captureState('sync-offline');
   await app.pressControl('switch', 'Sync with iCloud');
   await captureState('sync-off');
+});
+
+scene('failed writes', async ({ app, captureState }) => {
+  await app.openPreview({ library: 'sample' });
+  await app.selectDevOption('Cloud state', 'storageFull');
+  await rateSampleBook(app, '2 stars');
+  await app.pressTab('Settings');
+  await app.getText(/^Your storage is full/).waitFor();
+  await captureState('sync-storage-full');
+  await app.selectDevOption('Cloud state', 'failedWrites');
+  await app.getText(/^Not synced$/).waitFor();
+  await captureState('sync-failed');
 });
 
 scene('Android backup', async ({ app, captureState }) => {
@@ -39,6 +57,9 @@ scene('Android backup', async ({ app, captureState }) => {
   await app.pressControl('radio', /^A folder you choose/);
   await app.getText(/^Synced$/).waitFor();
   await captureState('sync-directory');
+  await app.selectDevOption('Cloud state', 'directoryUnavailable');
+  await app.getText(/^No folder$/).waitFor();
+  await captureState('sync-directory-unavailable');
 });
 
 scene('recently deleted', async ({ app, captureState }) => {
@@ -82,6 +103,8 @@ scene('conflict', async ({ app: phone, context, captureState }) => {
   await tablet.openPreview({ device: '2' });
 
   await editSampleNote(phone, 'Each meal is smaller than the one before.');
+  await rateSampleBook(phone, '2 stars');
+  await rateSampleBook(tablet, '3 stars');
   await editSampleNote(tablet, 'The table is bare by the last chapter.');
   await syncDevices(tablet);
   await phone.setOffline(false);
@@ -92,4 +115,7 @@ scene('conflict', async ({ app: phone, context, captureState }) => {
   await phone.pressButton('Recently deleted');
   await phone.pressButton(/^Each meal/);
   await captureState('recently-deleted-conflict');
+  await phone.pressButton('Close sheet');
+  await phone.pressButton(/^The Salt Regent, 2 stars/);
+  await captureState('recently-deleted-book-conflict');
 });

@@ -1,5 +1,7 @@
 import { listDeletedWithBooks } from '@/database/deletedRecordRepository';
+import { markDeleted } from '@/domain/recordContent';
 import type { LibraryRecord } from '@/domain/records';
+import { isEditedByReader, isRemovedByUndo } from '@/features/import/recordStates';
 import { followMerges } from '@/features/sync/engine/merges';
 
 import { buildBook, buildCrossRef, buildNote, buildQuote, buildResearchLink } from '../builders';
@@ -54,6 +56,7 @@ export class SimulatedReader {
     const choice = this.random.nextFloat();
     if (bookIds.length < 2 || choice < 0.04) return this.addBook(device);
     if (choice < 0.27) return this.addDependent(device, bookIds);
+    if (choice < 0.33) return this.toggleImport(device);
     if (choice < 0.67) return this.editText(device, this.random.pickItem(records));
     if (choice < 0.79) return device.deleteRecord(this.random.pickItem(records));
     if (choice < 0.82) return this.mergeBooks(device, bookIds);
@@ -95,6 +98,17 @@ export class SimulatedReader {
       buildResearchLink({ id, name: text }),
     ];
     return device.saveRecords(this.random.pickItem(candidates));
+  }
+
+  /** Every device imports the same few books with different tags, or undoes such an import. */
+  private async toggleImport(device: TestDevice) {
+    const id = `imported-${this.random.nextInteger(1, 2)}`;
+    const book = await device.getRecord({ type: 'book', id });
+    if (!book || isRemovedByUndo(book)) {
+      await device.saveAutomatically(buildBook({ id, tags: [device.context.installId] }));
+    } else if (!isEditedByReader(book)) {
+      await device.saveAutomatically(markDeleted(book, 'importUndo'));
+    }
   }
 
   private editText(device: TestDevice, record: LibraryRecord) {

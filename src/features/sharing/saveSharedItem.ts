@@ -3,12 +3,13 @@ import type { Transaction } from '@/database/Database';
 import { listQuoteTexts } from '@/database/sharingRepository';
 import { createRecordKeys, saveRecords } from '@/database/writeRecords';
 import { parseIsbn } from '@/domain/isbn';
-import { createBookContent, createQuoteContent } from '@/domain/recordContent';
+import { createQuoteContent } from '@/domain/recordContent';
 import type { BookSummary } from '@/domain/records';
 import { collapseWhitespace } from '@/domain/text';
+import { addBook } from '@/features/library/saveBookForm';
 import type { SqlReader } from '@/services/SqlDatabase';
 
-import type { SharedBook, SharedItem, SharedQuote } from './link/sharedItem';
+import type { SharedItem, SharedQuote } from './link/sharedItem';
 import { ELLIPSIS } from './link/truncateText';
 
 /** The parts of a shared item that the library already has. */
@@ -38,21 +39,12 @@ export async function findLibraryMatch(reader: SqlReader, item: SharedItem): Pro
   return { book, quoteId };
 }
 
-async function addBook(transaction: Transaction, sharedBook: SharedBook): Promise<string> {
-  const book = createBookContent({
-    ...sharedBook,
-    ...createRecordKeys(transaction),
-    isbn10: parseIsbn(sharedBook.isbn13 ?? '')?.isbn10 ?? null,
-    source: 'share',
-  });
-  await saveRecords(transaction, [book], 'reader');
-  return book.id;
-}
-
 /** Adds the book and the quote of `item`, each only if the library lacks it. */
 export async function saveSharedItem(transaction: Transaction, item: SharedItem): Promise<void> {
   const match = await findLibraryMatch(transaction, item);
-  const bookId = match.book?.id ?? (await addBook(transaction, item.book));
+  const isbns = parseIsbn(item.book.isbn13 ?? '');
+  const bookId =
+    match.book?.id ?? (await addBook(transaction, { ...item.book, ...isbns, source: 'share' }));
   if (item.quote === null || match.quoteId !== null) return;
 
   const { text, location } = item.quote;

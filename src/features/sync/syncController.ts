@@ -2,7 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Database } from '@/database/Database';
-import { countConflictCopies } from '@/database/deletedRecordRepository';
+import { countConflicts } from '@/database/deletedRecordRepository';
+import { countPendingChanges } from '@/database/pendingChangeRepository';
 import {
   CloudStorageError,
   type CloudFailureReason,
@@ -10,14 +11,11 @@ import {
 } from '@/services/CloudStorage';
 import type { Services } from '@/services/Services';
 import { coverRevisionStore } from '@/stores/coverRevisionStore';
-import { showToast } from '@/stores/toasts';
 
 import { runLocalCleanup } from './deleted/runLocalCleanup';
 import { emptyStorage, runSync, type SyncResult } from './engine/runSync';
 import type { SyncContext } from './engine/SyncContext';
 import { syncSettingsStore, type SyncSettings } from './syncSettingsStore';
-
-const CONFLICT_MESSAGE = 'Changed on two devices. The earlier version is in Recently deleted.';
 
 /** How the last run ended; at most one of `result` and `failure` is set. */
 export interface SyncActivity {
@@ -27,6 +25,8 @@ export interface SyncActivity {
 
 export interface SyncController {
   activityStore: StoreApi<SyncActivity>;
+  /** Counts the runs in which a conflict added to Recently deleted. */
+  conflictRunCountStore: StoreApi<number>;
   /** Runs after the current run, if there is one. Never rejects. */
   requestSync: () => Promise<void>;
   /** Stops the current run before its next write, then runs with the new settings. */
@@ -40,6 +40,7 @@ export function createSyncController(database: Database, services: Services): Sy
   const { defaultStorage, directoryPicker, hashContent } = services.personalCloud;
   const settingsStore = syncSettingsStore.getInstance(services.keyValueStore);
   const activityStore = createStore(() => NO_ACTIVITY);
+  const conflictRunCountStore = createStore(() => 0);
   const mutex = new Mutex();
   let queuedRun: Promise<void> | null = null;
   let context = createContext();
@@ -66,13 +67,20 @@ export function createSyncController(database: Database, services: Services): Sy
   }
 
   async function exchangeFiles(runContext: SyncContext): Promise<void> {
-    const conflictCount = await countConflictCopies(database);
-    const result = await runSync(runContext);
-    if (runContext.isCancelled()) return;
-    activityStore.setState({ result, failure: null });
-    settingsStore.setState({ lastSyncAt: Date.now() });
-    if ((await countConflictCopies(database)) > conflictCount) {
-      showToast({ message: CONFLICT_MESSAGE, tone: 'info' });
+    // A new phone receives the results of conflicts that it had no part in.
+    const isFirstDownload =
+      settingsStore.getState().lastSyncAt === null && (await countPendingChanges(database)) === 0;
+    const conflictCount = await countConflicts(database);
+    try {
+      const result = await runSync(runContext);
+      if (runContext.isCancelled()) return;
+      activityStore.setState({ result, failure: null });
+      settingsStore.setState({ lastSyncAt: Date.now() });
+    } finally {
+      // A run that fails to push has already applied what it pulled.
+      if (!isFirstDownload && (await countConflicts(database)) > conflictCount) {
+        conflictRunCountStore.setState((runCount) => runCount + 1);
+      }
     }
   }
 
@@ -108,6 +116,7 @@ export function createSyncController(database: Database, services: Services): Sy
 
   return {
     activityStore,
+    conflictRunCountStore,
     requestSync,
     changeSettings(changes) {
       settingsStore.setState(changes);

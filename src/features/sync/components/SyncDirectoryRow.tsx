@@ -1,4 +1,4 @@
-import CloudBackupIcon from '@hugeicons/core-free-icons/CloudBackupIcon';
+import CloudUploadIcon from '@hugeicons/core-free-icons/CloudUploadIcon';
 import Folder01Icon from '@hugeicons/core-free-icons/Folder01Icon';
 import type { ReactElement } from 'react';
 
@@ -26,7 +26,7 @@ export function SyncDirectoryRow({ model }: { model: SyncSettingsModel }): React
         onClose={sheet.close}
         actions={[
           {
-            icon: CloudBackupIcon,
+            icon: CloudUploadIcon,
             title: 'Google backup',
             caption: 'Holds 25 MB and is restored on a new phone',
             isSelected: directory === null,
@@ -35,7 +35,7 @@ export function SyncDirectoryRow({ model }: { model: SyncSettingsModel }): React
           {
             icon: Folder01Icon,
             title: 'A folder you choose',
-            caption: 'Replaces Google backup. Choose one just for Endleaf, the same on each device',
+            caption: 'Replaces Google backup. Needs another app to copy it between your devices',
             isSelected: directory !== null,
             onPress: model.pickDirectory.run,
           },

@@ -55,6 +55,16 @@ it('says when the phone is offline', async () => {
   expect(await screen.findByText(/You are offline/)).toBeOnTheScreen();
 });
 
+it('shows the pending count outside a disabled control while offline', async () => {
+  const personalCloud = createFakePersonalCloud();
+  personalCloud.defaultStorage.setFault('failedWrites');
+  const { networkMonitor } = await openSettings(personalCloud);
+
+  await act(async () => networkMonitor.setOnline(false));
+
+  expect(await screen.findByText('2 changes waiting')).toBeEnabled();
+});
+
 describe('with Auto Backup', () => {
   it('never says "sync"', async () => {
     await openSettings(createAndroidCloud());

@@ -1,3 +1,4 @@
+import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
 import CloudIcon from '@hugeicons/core-free-icons/CloudIcon';
 import CloudOffIcon from '@hugeicons/core-free-icons/CloudOffIcon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
@@ -29,6 +30,7 @@ export function SyncSection(): ReactElement {
   const { state, wording } = model;
   const status = getSyncStatus(state);
   const { badge, message } = wording.statuses[status];
+  const pendingChanges = formatPendingChanges(state.pendingChangeCount);
 
   function changeEnabled(enabled: boolean): void {
     if (!enabled && state.storageKind === 'autoBackup') turnOffDialog.open();
@@ -54,17 +56,17 @@ export function SyncSection(): ReactElement {
             />
           </View>
         )}
-        {state.enabled && (
+        {status === 'offline' && <ListRow icon={Clock01Icon} title={pendingChanges} />}
+        {state.enabled && status !== 'offline' && (
           <ListRow
             icon={RefreshIcon}
             title={wording.runLabel}
-            caption={formatPendingChanges(state.pendingChangeCount)}
+            caption={pendingChanges}
             trailing={
               state.isRunning ? (
                 <ActivityIndicator aria-hidden size={20} color={colors.accent} />
               ) : null
             }
-            disabled={status === 'offline'}
             onPress={model.syncNow.run}
           />
         )}

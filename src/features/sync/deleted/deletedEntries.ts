@@ -6,6 +6,7 @@ import {
 } from '@/database/deletedRecordRepository';
 import { getRecord, getRecords } from '@/database/readRecords';
 import type { PageRange } from '@/database/sql';
+import { listReferencedBookIds } from '@/domain/recordContent';
 import type { Book, LibraryRecord } from '@/domain/records';
 import type { SqlReader } from '@/services/SqlDatabase';
 
@@ -34,14 +35,13 @@ export function formatRecordKey({ type, id }: RecordKey): string {
   return `${type}/${id}`;
 }
 
-function listBookIds(record: TextEntry['record']): string[] {
-  if (record.type === 'researchLink') return [];
-  return record.type === 'crossRef' ? [record.fromBookId, record.toBookId] : [record.bookId];
-}
-
 async function createEntry(reader: SqlReader, record: LibraryRecord): Promise<DeletedEntry> {
   if (record.type !== 'book') {
-    return { kind: 'text', record, books: await getRecords(reader, 'book', listBookIds(record)) };
+    return {
+      kind: 'text',
+      record,
+      books: await getRecords(reader, 'book', listReferencedBookIds(record)),
+    };
   }
   const currentBook =
     record.mergedIntoId === null ? null : await getRecord(reader, 'book', record.mergedIntoId);

@@ -5,12 +5,13 @@ import {
   formatCount,
   formatDate,
   formatList,
+  formatRecordCounts,
   formatYear,
   joinDetails,
   STATUS_NAMES,
 } from '@/domain/formatting';
 import { formatLocation } from '@/domain/locations';
-import type { DeletionReason, LibraryRecord } from '@/domain/records';
+import type { Book, DeletionReason, LibraryRecord } from '@/domain/records';
 
 import type { BookEntry, DeletedEntry, TextEntry } from './deletedEntries';
 import { RECOVERY_BOOK_TITLE } from './restoreEntry';
@@ -47,12 +48,6 @@ function formatReason({ deletionReason, updatedAt }: LibraryRecord): string {
   return deletionReason === 'user' ? `Deleted ${formatDate(updatedAt)}` : REASONS[deletionReason];
 }
 
-function formatContents({ noteCount, quoteCount }: BookEntry): string {
-  const notes = noteCount > 0 ? [formatCount(noteCount, 'note')] : [];
-  const quotes = quoteCount > 0 ? [formatCount(quoteCount, 'quote')] : [];
-  return formatList([...notes, ...quotes]);
-}
-
 function listBookDetails(book: Book): string[] {
   const details = [
     formatAuthors(book.authors),
@@ -84,8 +79,7 @@ function formatDisplacedDetails(copy: Book, currentBook: Book | null): string {
 function describeBookEntry(entry: BookEntry): EntryDescription {
   const { record: book } = entry;
   const text = formatBookTitle(book);
-  const authors = formatAuthors(book.authors);
-  const contents = formatContents(entry);
+  const contents = formatRecordCounts({ note: entry.noteCount, quote: entry.quoteCount });
 
   if (!book.deleted) {
     return {
@@ -112,7 +106,7 @@ function describeBookEntry(entry: BookEntry): EntryDescription {
     noun: 'Book',
     reason: formatReason(book),
     text,
-    details: joinDetails([authors, contents]),
+    details: [formatAuthors(book.authors), contents].filter(Boolean).join('\n'),
     restoreHint: contents ? `Restoring also brings back ${contents}.` : null,
     purgeSubject: contents ? `This book, with ${contents},` : 'This book',
   };

@@ -14,7 +14,7 @@ function listSubjects(tasks: readonly CleanupTask[]): string[] {
 }
 
 /** Only covers that a book has released are candidates, so one that is being saved is safe. */
-async function deleteUnusedCovers(database: Database, fileSystem: FileSystem): Promise<void> {
+async function deleteReleasedCovers(database: Database, fileSystem: FileSystem): Promise<void> {
   const userCoverTasks = await listCleanupTasks(database, 'userCover');
   const cachedCoverTasks = await listCleanupTasks(database, 'cachedCover');
   const releasedPaths = [
@@ -33,5 +33,5 @@ export async function runLocalCleanup(database: Database, fileSystem: FileSystem
   const textTasks = await listCleanupTasks(database, 'purgedText');
   if (textTasks.length > 0) await eraseDeletedText(database, listSubjects(textTasks));
   await clearCleanupTasks(database, textTasks);
-  await deleteUnusedCovers(database, fileSystem);
+  await deleteReleasedCovers(database, fileSystem);
 }

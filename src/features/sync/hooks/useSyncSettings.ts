@@ -8,9 +8,9 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services/useServices';
 import { usePersistedStore } from '@/stores/persistedStore';
 
+import { SYNC_WORDING, type SyncWording } from '../syncMessages';
 import { syncSettingsStore } from '../syncSettingsStore';
 import { formatLastSync, type SyncState } from '../syncStatus';
-import { SYNC_WORDING, type SyncWording } from '../syncWording';
 import { useSyncController } from './useSyncController';
 
 const CLOCK_INTERVAL_MS = 15_000;

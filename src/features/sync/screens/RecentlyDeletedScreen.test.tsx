@@ -27,7 +27,7 @@ async function openRecentlyDeleted() {
 it('restores a book with its notes', async () => {
   const database = await openRecentlyDeleted();
 
-  await pressButton(/^The Salt Road, Imogen Harte · 1 note/);
+  await pressButton(/^The Salt Road, Imogen Harte\s1 note/);
   await pressButton('Restore');
 
   await screen.findByText('Book restored');

@@ -35,7 +35,7 @@ export function RecentlyDeletedScreen(): ReactElement {
   const listHeader = (
     <Row gap="lg" style={styles.listHeader}>
       <Text variant="caption" color="onSurfaceVariant" style={styles.explanation}>
-        Kept until you delete them forever.
+        Kept until you delete them
       </Text>
       <Button
         variant="text"
@@ -55,7 +55,7 @@ export function RecentlyDeletedScreen(): ReactElement {
             title="Nothing deleted"
             message="Deleted books, notes and quotes wait here in case you want them."
           >
-            <Button variant="outlined" label="Back to Settings" onPress={navigation.goBack} />
+            <Button variant="outlined" label="Go back" onPress={navigation.goBack} />
           </EmptyState>
         </QueryFallback>
       ) : (
@@ -95,6 +95,6 @@ export function RecentlyDeletedScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { marginBottom: SPACING.xs },
-  explanation: { flex: 1 },
+  listHeader: { flexWrap: 'wrap', rowGap: 0, marginBottom: SPACING.xs },
+  explanation: { flexGrow: 1, flexShrink: 1 },
 });
