@@ -57,6 +57,17 @@ it('reports progress after each batch until the queue is empty', async () => {
   ]);
 });
 
+it('keeps totalCount constant when a search embeds records during a run', async () => {
+  const totalCount = 2 * EMBEDDING_BATCH_SIZE;
+  const { engine } = await setUpEngine(totalCount);
+  const totalCounts = new Set<number>();
+  engine.status.subscribe(({ progress }) => progress && totalCounts.add(progress.totalCount));
+
+  await Promise.all([engine.loadIndex(), engine.indexQueuedRecords()]);
+
+  expect([...totalCounts]).toEqual([totalCount]);
+});
+
 it('embeds only the remaining records after an interrupted run', async () => {
   const { engine, createEngine, model } = await setUpEngine(EMBEDDING_BATCH_SIZE + 3);
   const stopIndexing = engine.startIndexing();

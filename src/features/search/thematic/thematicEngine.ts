@@ -64,6 +64,7 @@ export function createThematicEngine(
   const batchMutex = new Mutex();
   const runMutex = new Mutex();
   let isStopped = false;
+  let embeddedCount = 0;
 
   function canIndex(): boolean {
     return !isStopped && status.getState().availability === 'available';
@@ -73,12 +74,14 @@ export function createThematicEngine(
     status.setState(({ indexRevision }) => ({ indexRevision: indexRevision + 1 }));
   }
 
+  async function embedBatch(limit: number): Promise<void> {
+    const recordCount = await embedQueuedBatch(database, model, limit);
+    embeddedCount += recordCount;
+  }
+
   async function embedAllBatches(): Promise<void> {
-    let embeddedCount = 0;
     for (let batchNumber = 1; canIndex(); batchNumber++) {
-      embeddedCount += await batchMutex.runExclusive(() =>
-        embedQueuedBatch(database, model, EMBEDDING_BATCH_SIZE),
-      );
+      await batchMutex.runExclusive(() => embedBatch(EMBEDDING_BATCH_SIZE));
       const queuedCount = await countQueuedTexts(database);
       if (queuedCount === 0) break;
       status.setState({ progress: { embeddedCount, totalCount: embeddedCount + queuedCount } });
@@ -91,6 +94,7 @@ export function createThematicEngine(
   function indexQueuedRecords(): Promise<void> {
     return runMutex.runExclusive(async () => {
       await embedAllBatches().catch((error: unknown) => crashReporter.reportError(error));
+      embeddedCount = 0;
       status.setState({ progress: null });
     });
   }
@@ -120,7 +124,7 @@ export function createThematicEngine(
 
     loadIndex: () =>
       batchMutex.runExclusive(async () => {
-        await embedQueuedBatch(database, model, RECENT_SAVE_COUNT);
+        await embedBatch(RECENT_SAVE_COUNT);
         await index.loadChanges();
         return index;
       }),
