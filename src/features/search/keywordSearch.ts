@@ -92,13 +92,12 @@ async function searchGroups(reader: SqlReader, queries: MatchQuery[]): Promise<S
     queries.map((query) => findKeywordMatches(reader, query, page)),
   );
   const nonEmptyMatches = allMatches.filter((matches) => matches.totalCount > 0);
-  const groups = await Promise.all(
+  return Promise.all(
     nonEmptyMatches.map((matches) => {
       const isLast = matches === nonEmptyMatches.at(-1);
       return readGroup(reader, matches, isLast ? LAST_GROUP_RESULT_COUNT : PREVIEW_RESULT_COUNT);
     }),
   );
-  return groups.filter((group) => group.totalCount > 0);
 }
 
 /** Returns the groups that have matches, each with its count and its best results. */

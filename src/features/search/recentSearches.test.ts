@@ -20,6 +20,10 @@ describe('addRecentSearch', () => {
     expect(addQueries(['  '])).toEqual([]);
   });
 
+  it('ignores a share link', () => {
+    expect(addQueries(['endleaf://share#1.abc'])).toEqual([]);
+  });
+
   it('ignores a query longer than MAX_QUERY_LENGTH', () => {
     expect(addQueries(['a'.repeat(MAX_QUERY_LENGTH + 1)])).toEqual([]);
   });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_QUERY_LENGTH } from '@/domain/searchText';
 import { collapseWhitespace, foldText } from '@/domain/text';
+import { findSharePayload } from '@/features/sharing/link/shareUrl';
 import { definePersistedStore } from '@/stores/persistedStore';
 
 export const MAX_RECENT_SEARCH_COUNT = 6;
@@ -21,6 +22,7 @@ export const recentSearchesStore = definePersistedStore(
 export function addRecentSearch(searches: RecentSearch[], search: RecentSearch): RecentSearch[] {
   const query = collapseWhitespace(search.query);
   if (query === '' || query.length > MAX_QUERY_LENGTH) return searches;
+  if (findSharePayload(query) !== null) return searches;
   const otherSearches = searches.filter((other) => foldText(other.query) !== foldText(query));
   return [{ ...search, query }, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT);
 }

@@ -3,11 +3,11 @@ import { Keyboard } from 'react-native';
 
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import type { SearchableType } from '@/database/searchRepository';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { GroupedResults } from './GroupedResults';
-import { searchBook, searchLibrary } from '../keywordSearch';
+import { useKeywordSearch } from '../hooks/useKeywordSearch';
+import { ThematicUnavailableNotice } from '../thematic/components/ThematicUnavailableNotice';
 
 interface KeywordResultsProps {
   query: string;
@@ -25,12 +25,7 @@ export function KeywordResults({
   onOpenResult,
 }: KeywordResultsProps): ReactElement {
   const navigation = useAppNavigation();
-  const search = useDatabaseQuery(
-    ['keywordSearch', query, bookId],
-    (database) =>
-      bookId === undefined ? searchLibrary(database, query) : searchBook(database, bookId, query),
-    { keepsPreviousData: true },
-  );
+  const search = useKeywordSearch(query, bookId);
 
   function openGroup(type: SearchableType): void {
     onOpenResult?.();
@@ -43,6 +38,7 @@ export function KeywordResults({
     <GroupedResults
       query={query}
       groups={search.isError ? undefined : search.data}
+      header={<ThematicUnavailableNotice />}
       emptyState={<QueryFallback query={search}>{noMatchesState}</QueryFallback>}
       onOpenResult={onOpenResult}
       onOpenGroup={openGroup}

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useContentPadding } from '@/components/layout/useContentPadding';
+import { useListPadding } from '@/components/layout/useContentPadding';
 import { SPACING } from '@/themes/tokens';
 
 interface ScrollBodyProps {
@@ -26,7 +26,7 @@ export function ScrollBody({ isHidden, shouldShowTop, children }: ScrollBodyProp
       style={isHidden && styles.hidden}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[useContentPadding(), styles.content]}
+      contentContainerStyle={[useListPadding(), styles.content]}
     >
       {children}
     </ScrollView>

@@ -5,7 +5,6 @@ import { SearchField } from '@/components/fields/SearchField';
 import { useLayout } from '@/themes/layout';
 
 import type { Search } from '../hooks/useSearch';
-import { ThematicUnavailableNotice } from '../thematic/components/ThematicUnavailableNotice';
 
 interface SearchToolbarProps {
   search: Search;
@@ -38,7 +37,6 @@ export function SearchToolbar({
         value={search.mode}
         onChange={search.setMode}
       />
-      <ThematicUnavailableNotice />
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AppState } from 'react-native';
 
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useWriteAction } from '@/hooks/useWriteAction';
+import { announceMessage } from '@/stores/announcements';
 
 import {
   ensureDailyQuote,
@@ -40,7 +41,7 @@ export function useDailyQuote(): DailyQuoteState {
   );
   const replaceQuote = useWriteAction(replaceDailyQuote, (quote) => {
     void query.refetch();
-    if (quote) AccessibilityInfo.announceForAccessibility(quote.annotation.text);
+    if (quote) announceMessage(quote.annotation.text);
   });
   return { query, showAnotherQuote: replaceQuote.run };
 }

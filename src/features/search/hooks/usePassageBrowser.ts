@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import type { PassageFilter } from '@/database/passageRepository';
 import type { RootStackParamList } from '@/navigation/routes';
@@ -11,8 +11,6 @@ export interface PassageBrowser {
   /** The trimmed text. When it is empty, every passage that passes `filter` is listed. */
   query: string;
   filter: PassageFilter;
-  /** True when a book or a tag is selected. */
-  isFiltered: boolean;
   selectBook: (bookId: string | undefined) => void;
   toggleTag: (tag: string) => void;
   clearFilters: () => void;
@@ -22,22 +20,25 @@ export function usePassageBrowser(params: RootStackParamList['Passages']): Passa
   const [text, setText] = useState(params.query ?? '');
   const [bookId, setBookId] = useState(params.bookId);
   const [tags, setTags] = useState(params.tag === undefined ? [] : [params.tag]);
+  const filter = useMemo(
+    () => ({ ...PASSAGE_COLLECTIONS[params.collection].filter, bookId, tags }),
+    [params.collection, bookId, tags],
+  );
 
   function toggleTag(tag: string): void {
     setTags(tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag]);
   }
 
-  function clearFilters(): void {
+  const clearFilters = useCallback(() => {
     setBookId(undefined);
     setTags([]);
-  }
+  }, []);
 
   return {
     text,
     setText,
     query: useDeferredValue(text.trim()),
-    filter: { ...PASSAGE_COLLECTIONS[params.collection].filter, bookId, tags },
-    isFiltered: bookId !== undefined || tags.length > 0,
+    filter,
     selectBook: setBookId,
     toggleTag,
     clearFilters,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceMessage } from '@/stores/announcements';
 
 const ANNOUNCEMENT_DELAY_MS = 700;
 
@@ -9,7 +10,7 @@ export function useResultAnnouncement(message: string | null): void {
   const navigation = useNavigation();
   useEffect(() => {
     const timer = setTimeout(() => {
-      if (message && navigation.isFocused()) AccessibilityInfo.announceForAccessibility(message);
+      if (message && navigation.isFocused()) announceMessage(message);
     }, ANNOUNCEMENT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [message, navigation]);

@@ -61,6 +61,15 @@ describe('PassagesScreen', () => {
     expect(await screen.findByText('1 match')).toBeOnTheScreen();
   });
 
+  it('does not render the matches again until the query changes', async () => {
+    await openCollection(/^All quotes/);
+    await fillField('Search quotes', 'land');
+    await screen.findByText('1 match');
+    const { style } = (await screen.findByTestId('highlight')).props;
+    await fillField('Search quotes', 'land ');
+    expect(screen.getByTestId('highlight').props.style).toBe(style);
+  });
+
   it('widens a search without matches with Clear filters', async () => {
     await openCollection(/^All quotes/);
     await pressControl('checkbox', 'sea, tag');

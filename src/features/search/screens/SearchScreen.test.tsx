@@ -30,6 +30,14 @@ describe('keyword results', () => {
     expect(await screen.findByTestId('highlight')).toHaveTextContent('Café');
   });
 
+  it('does not render the results again until the query changes', async () => {
+    await openSearch([note]);
+    await fillField(SEARCH_FIELD, 'cafe');
+    const { style } = (await screen.findByTestId('highlight')).props;
+    await fillField(SEARCH_FIELD, 'cafe ');
+    expect(screen.getByTestId('highlight').props.style).toBe(style);
+  });
+
   it('keeps the highlight of a quote inside its quotation marks', async () => {
     await openSearch([buildQuote({ bookId, text: 'Tides turn' })]);
     await fillField(SEARCH_FIELD, 'tide');
@@ -82,8 +90,9 @@ describe('keyword results', () => {
     await openSearch([note]);
     await fillField(SEARCH_FIELD, 'the');
     await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
         'Found 1 book and 1 note',
+        { queue: true },
       ),
     );
   });

@@ -16,10 +16,17 @@ export function SearchScreen(): ReactElement {
       placeholder="Books, notes and quotes"
     />
   );
+  const idleContent = (
+    <IdleContent
+      mode={search.mode}
+      hasFocusedField={search.hasFocusedField}
+      repeatSearch={search.repeatSearch}
+    />
+  );
 
   return (
     <Screen kind="tab" title="Search" isScrollable={false} toolbar={toolbar}>
-      <SearchContent search={search} idleContent={<IdleContent search={search} />} />
+      <SearchContent search={search} idleContent={idleContent} />
     </Screen>
   );
 }

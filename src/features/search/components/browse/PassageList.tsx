@@ -16,7 +16,7 @@ import { ListSummary } from '../ListSummary';
 
 interface PassageListProps {
   filter: PassageFilter;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
 }
 
 export function PassageList({ filter, emptyState }: PassageListProps): ReactElement {

@@ -7,7 +7,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import type { OverlayProps } from '@/components/overlays/Overlay';
 import { Sheet } from '@/components/overlays/Sheet';
 import { formatCount } from '@/domain/formatting';
-import { foldText } from '@/domain/text';
+import { filterByName } from '@/domain/text';
 
 import { TagChips, type TagChipsProps } from './TagChips';
 
@@ -15,8 +15,7 @@ const MAX_VISIBLE_TAG_COUNT = 40;
 
 function TagChoices({ options, onToggle }: TagChipsProps): ReactElement {
   const [text, setText] = useState('');
-  const foldedText = foldText(text.trim());
-  const matchingOptions = options.filter(({ name }) => foldText(name).includes(foldedText));
+  const matchingOptions = filterByName(options, text);
 
   return (
     <>

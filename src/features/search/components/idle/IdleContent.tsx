@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { BrowseSection } from './BrowseSection';
 import { DailyQuoteSection } from './DailyQuoteSection';
@@ -6,16 +6,21 @@ import { RecentSearchSection } from './RecentSearchSection';
 import type { Search } from '../../hooks/useSearch';
 import { IndexingProgress } from '../../thematic/components/IndexingProgress';
 
-export function IdleContent({ search }: { search: Search }): ReactElement {
+/** Memoized, because it stays mounted while the reader types. */
+export const IdleContent = memo(function IdleContent({
+  mode,
+  hasFocusedField,
+  repeatSearch,
+}: Pick<Search, 'mode' | 'hasFocusedField' | 'repeatSearch'>): ReactElement {
   // Recent searches move to the top when the keyboard would cover them.
-  const recentSearches = <RecentSearchSection onSelect={search.repeatSearch} />;
+  const recentSearches = <RecentSearchSection onSelect={repeatSearch} />;
   return (
     <>
-      {search.mode === 'thematic' && <IndexingProgress />}
-      {search.hasFocusedField && recentSearches}
+      {mode === 'thematic' && <IndexingProgress />}
+      {hasFocusedField && recentSearches}
       <DailyQuoteSection />
       <BrowseSection />
-      {!search.hasFocusedField && recentSearches}
+      {!hasFocusedField && recentSearches}
     </>
   );
-}
+});

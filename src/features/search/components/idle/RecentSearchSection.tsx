@@ -1,7 +1,7 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
@@ -19,8 +19,14 @@ interface RecentSearchSectionProps {
 }
 
 export function RecentSearchSection({ onSelect }: RecentSearchSectionProps): ReactElement | null {
-  const { searches, removeSearch, clearSearches } = useRecentSearches();
+  const { searches, addSearch, removeSearch, clearSearches } = useRecentSearches();
   if (searches.length === 0) return null;
+
+  function selectSearch(search: RecentSearch): void {
+    onSelect(search);
+    addSearch(search);
+    Keyboard.dismiss();
+  }
 
   return (
     <Section
@@ -44,7 +50,7 @@ export function RecentSearchSection({ onSelect }: RecentSearchSectionProps): Rea
                 caption={search.mode === 'thematic' ? 'Thematic' : undefined}
                 numberOfLines={1}
                 trailing={null}
-                onPress={() => onSelect(search)}
+                onPress={() => selectSearch(search)}
               />
             </View>
             <IconButton

@@ -2,8 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { listLinkedBooks } from '@/database/crossRefRepository';
 import type { RecordContent } from '@/domain/records';
+import type { EmbeddingModel } from '@/services/EmbeddingModel';
 import { buildBook, buildCrossRef, buildNote, buildQuote } from '@test/builders';
-import { pressButton, renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/createTestServices';
+import { nodeEmbeddingModel } from '@test/fakes/nodeEmbeddingModel';
+import { pressButton, pressTab, renderApp } from '@test/renderApp';
+
+import { EMBEDDING_BATCH_SIZE } from '../thematicEngine';
 
 const book = buildBook({ title: 'The Salt Road' });
 const otherBook = buildBook({ title: 'Harbour Lights' });
@@ -41,4 +46,25 @@ it('offers no link between books that are linked already', async () => {
   await openNote([buildCrossRef({ fromBookId: otherBook.id, toBookId: book.id })]);
   await screen.findByText('Books linked');
   expect(screen.queryByText('Link these books')).toBeNull();
+});
+
+it('shows the indexing progress under the daily quote while the second batch runs', async () => {
+  let runCount = 0;
+  const embeddingModel: EmbeddingModel = {
+    isSupported: true,
+    run: (...args) =>
+      ++runCount > EMBEDDING_BATCH_SIZE ? new Promise(() => {}) : nodeEmbeddingModel.run(...args),
+  };
+  const quotes = Array.from({ length: EMBEDDING_BATCH_SIZE }, () =>
+    buildQuote({ bookId: book.id }),
+  );
+  await renderApp({
+    records: [book, ...quotes],
+    services: { ...createTestServices(), embeddingModel },
+  });
+
+  await pressTab('Search');
+  await pressButton('Related passages');
+
+  expect(await screen.findByText('Preparing thematic search')).toBeOnTheScreen();
 });

@@ -7,9 +7,10 @@ import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
 import type { Annotation } from '@/domain/records';
 
+import { IndexingProgress } from './IndexingProgress';
 import { RelatedPassageCard } from './RelatedPassageCard';
 import { useRelatedPassages } from '../hooks/useRelatedPassages';
-import { useIsThematicAvailable } from '../hooks/useThematicEngine';
+import { useIsThematicAvailable, useThematicStatus } from '../hooks/useThematicEngine';
 
 interface RelatedPassagesProps {
   annotation: Annotation;
@@ -25,16 +26,18 @@ export function RelatedPassages({
   const isAvailable = useIsThematicAvailable();
   // The key stops one annotation's passages from staying on screen while the next one's load.
   return isAvailable ? (
-    <PassageList key={annotation.id} annotation={annotation} variant={variant} />
+    <RelatedPassageList key={annotation.id} annotation={annotation} variant={variant} />
   ) : null;
 }
 
-function PassageList({ annotation, variant }: RelatedPassagesProps): ReactElement | null {
+function RelatedPassageList({ annotation, variant }: RelatedPassagesProps): ReactElement | null {
   const { query, linkPassage } = useRelatedPassages(annotation);
+  const isIndexing = useThematicStatus('progress') !== null;
   const passages = query.data ?? [];
 
   if (passages.length === 0) {
     if (variant === 'section') return null;
+    if (isIndexing) return <IndexingProgress />;
     return (
       <QueryFallback query={query} skeleton={<SkeletonCards count={1} />}>
         <Notice message="Nothing in your other books is close to this yet." />

@@ -24,6 +24,15 @@ it('shows "No matches" when nothing reaches the threshold', async () => {
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
+it('does not run the model for the first letter of a word', async () => {
+  const run = jest.fn(nodeEmbeddingModel.run);
+  await renderApp({
+    services: { ...createTestServices(), embeddingModel: { isSupported: true, run } },
+  });
+  await enterThematicQuery('a');
+  expect(run).not.toHaveBeenCalled();
+});
+
 it('explains a query with no known word', async () => {
   await renderApp({ records });
   await enterThematicQuery('одиночество');
@@ -45,6 +54,13 @@ it.each([
   await pressTab('Search');
   await screen.findByText(explanation);
   expect(screen.getByRole('tab', { name: 'Thematic' })).toBeDisabled();
+});
+
+it('explains the keyword results that replace a failed thematic search', async () => {
+  await renderApp({ services: { ...createTestServices(), embeddingModel: failingEmbeddingModel } });
+  await enterThematicQuery('jealousy');
+  await screen.findByText('No matches');
+  expect(screen.getByText(/could not start/)).toBeOnTheScreen();
 });
 
 it('enables the toggle after a successful retry', async () => {

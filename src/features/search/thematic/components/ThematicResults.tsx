@@ -7,6 +7,7 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { IndexingProgress } from './IndexingProgress';
 import { GroupedResults } from '../../components/GroupedResults';
 import { NoMatchesState } from '../../components/NoMatchesState';
+import { useDebouncedQuery } from '../hooks/useDebouncedQuery';
 import { useThematicSearch } from '../hooks/useThematicSearch';
 
 interface ThematicResultsProps {
@@ -17,7 +18,16 @@ interface ThematicResultsProps {
   onUseKeyword: () => void;
 }
 
+/** Stays mounted while `query` is empty, so that the first keystroke is debounced too. */
 export function ThematicResults({
+  query,
+  ...listProps
+}: ThematicResultsProps): ReactElement | null {
+  const debouncedQuery = useDebouncedQuery(query);
+  return query === '' ? null : <ResultList query={debouncedQuery} {...listProps} />;
+}
+
+function ResultList({
   query,
   bookId,
   onOpenResult,
@@ -35,7 +45,7 @@ export function ThematicResults({
           isCompact
           illustration="search"
           title="Thematic search works in English"
-          message="For names and other languages, search by keyword."
+          message="Check the spelling. For names and other languages, search by keyword."
         >
           {keywordButton}
         </EmptyState>

@@ -3,30 +3,41 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { Row } from '@/components/layout/Stack';
+import { useLayout } from '@/themes/layout';
 
 import { useThematicEngine, useThematicStatus } from '../hooks/useThematicEngine';
+
+const MESSAGES = {
+  unsupported: 'Thematic search needs more memory than this phone has.',
+  failed: 'Thematic search could not start on this phone.',
+};
 
 /** Explains why the Thematic toggle is disabled. It renders nothing while the model can run. */
 export function ThematicUnavailableNotice(): ReactElement | null {
   const { retryModel } = useThematicEngine();
   const availability = useThematicStatus('availability');
+  const { isLargeText } = useLayout();
 
   if (availability === 'available') return null;
-  if (availability === 'unsupported') {
-    return <Notice message="Thematic search needs more memory than this phone has." />;
-  }
   return (
-    <View>
-      <Notice message="Thematic search could not start on this phone." />
-      <Button
-        variant="text"
-        label="Try again"
-        accessibilityLabel="Try thematic search again"
-        onPress={retryModel}
-        style={styles.button}
-      />
-    </View>
+    <Row gap="md" style={isLargeText && styles.column}>
+      <View style={!isLargeText && styles.message}>
+        <Notice message={MESSAGES[availability]} />
+      </View>
+      {availability === 'failed' && (
+        <Button
+          variant="text"
+          label="Try again"
+          accessibilityLabel="Try thematic search again"
+          onPress={retryModel}
+        />
+      )}
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({
+  column: { flexDirection: 'column', alignItems: 'stretch' },
+  message: { flex: 1 },
+});

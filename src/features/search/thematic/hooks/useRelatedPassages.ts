@@ -12,12 +12,12 @@ import { useThematicEngine, useThematicStatus } from './useThematicEngine';
 import { findRelatedPassages, type RelatedPassage } from '../findRelatedPassages';
 import { formatLinkComment } from '../formatLinkComment';
 
-interface RelatedPassageList {
+interface RelatedPassagesState {
   query: UseQueryResult<RelatedPassage[]>;
   linkPassage: Action<[passage: RelatedPassage]>;
 }
 
-export function useRelatedPassages(source: Annotation): RelatedPassageList {
+export function useRelatedPassages(source: Annotation): RelatedPassagesState {
   const engine = useThematicEngine();
   const indexRevision = useThematicStatus('indexRevision');
   const query = useDatabaseQuery(

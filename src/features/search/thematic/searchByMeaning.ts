@@ -29,7 +29,7 @@ function removeAuthorHighlights(result: SearchResult): SearchResult {
  * Searches the library, or only the notes and quotes of `bookId`. Returns null when the model
  * knows no word of `query`.
  */
-export async function searchByTheme(
+export async function searchByMeaning(
   engine: ThematicEngine,
   query: string,
   bookId?: string,

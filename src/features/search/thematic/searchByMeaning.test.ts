@@ -2,7 +2,7 @@ import { buildBook, buildNote, buildQuote } from '@test/builders';
 import { createIndexedEngine } from '@test/createIndexedEngine';
 import { seedRecords } from '@test/fakes/inMemoryDatabase';
 
-import { MAX_RESULTS_PER_GROUP, searchByTheme } from './searchByTheme';
+import { MAX_RESULTS_PER_GROUP, searchByMeaning } from './searchByMeaning';
 import type { ThematicEngine } from './thematicEngine';
 
 const SEA_TEXT = 'The ocean was all that they had';
@@ -11,7 +11,7 @@ const book = buildBook({ title: 'Accounting' });
 const seaNote = buildNote({ bookId: book.id, text: SEA_TEXT });
 
 async function findResults(engine: ThematicEngine, query: string, bookId?: string) {
-  const groups = await searchByTheme(engine, query, bookId);
+  const groups = await searchByMeaning(engine, query, bookId);
   return (groups ?? []).flatMap((group) => group.results);
 }
 
@@ -48,7 +48,7 @@ it('searches only the passages of bookId', async () => {
 
 it('returns null for a query with no known word', async () => {
   const engine = await createIndexedEngine([book, seaNote]);
-  expect(await searchByTheme(engine, 'одиночество')).toBeNull();
+  expect(await searchByMeaning(engine, 'одиночество')).toBeNull();
 });
 
 it('highlights the word closest to the query', async () => {
