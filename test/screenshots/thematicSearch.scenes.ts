@@ -12,7 +12,7 @@ scene('thematic results and related passages', async ({ app, captureState }) => 
   await captureState('related-passages');
 
   await app.getText('Link these books').first().click();
-  await app.getText(/^Linked to /).waitFor();
+  await app.getText('Books linked').first().waitFor();
   await captureState('related-passages-linked');
 });
 
@@ -38,5 +38,8 @@ for (const model of ['unsupported', 'failing']) {
     await app.pressTab('Search');
     await app.getText(/^Thematic search .* this phone/).waitFor();
     await captureState(`thematic-${model}`);
+    await app.fillField(/^Search books/, 'power');
+    await app.getText(/^Books · /).waitFor();
+    await captureState(`thematic-${model}-keyword`);
   });
 }
