@@ -79,8 +79,8 @@ export function CameraPermissionGate({
       return (
         <CameraUnavailable
           flow={flow}
-          heading="Camera access was declined"
-          message={`${flow.purpose} You can allow it now, or carry on without it.`}
+          heading="Camera not allowed"
+          message={`${flow.purpose} You can still allow it.`}
           action={{ label: 'Ask again', onPress: requestPermission.run }}
           secondaryAction={{ label: 'Open Settings', onPress: openSettings.run }}
         />

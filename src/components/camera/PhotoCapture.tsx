@@ -26,7 +26,7 @@ interface PhotoCaptureProps extends CameraFlowProps {
   instruction: string;
   /** Replaces `instruction` until the promise of onPhoto settles. */
   busyMessage: string;
-  /** Gives the frame this ratio of width to height, and crops the photo to the frame. */
+  /** Limits the frame to this ratio of width to height, and crops the photo to the frame. */
   cropAspectRatio?: number;
   /** The photo at `uri` is deleted when the promise settles. A rejection asks for another photo. */
   onPhoto: (uri: string) => Promise<void>;

@@ -25,7 +25,8 @@ export function AnnotationForm(options: AnnotationEditorOptions): ReactElement {
   if (editor.isScanning)
     return <QuoteCaptureFlow onFinish={editor.finishScan} onCancel={editor.cancelScan} />;
 
-  const { input, errors, isDraftRestored, changeInput, discardDraft, saveDraft } = editor;
+  const { input, errors, textInputRef, isDraftRestored, changeInput, discardDraft, saveDraft } =
+    editor;
   const isQuote = target.type === 'quote';
   const favoriteButton = (
     <IconButton
@@ -59,6 +60,7 @@ export function AnnotationForm(options: AnnotationEditorOptions): ReactElement {
         )}
         <TextField
           {...TEXT_FIELDS[target.type]}
+          ref={textInputRef}
           minHeight={180}
           autoFocus={input.text === ''}
           value={input.text}
@@ -70,7 +72,7 @@ export function AnnotationForm(options: AnnotationEditorOptions): ReactElement {
         />
         <TextField
           label="Page or location"
-          placeholder="For example 42, or Chapter 3"
+          placeholder="42, or Chapter 3"
           value={input.location}
           error={errors.location}
           onChangeText={(location) => changeInput({ location })}

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
 
 import type { Annotation, BookSummary } from '@/domain/records';
 import { useAction, type Action } from '@/hooks/useAction';
@@ -33,6 +34,7 @@ export interface AnnotationEditorOptions {
 export interface AnnotationEditor {
   input: AnnotationInput;
   errors: AnnotationErrors;
+  textInputRef: RefObject<TextInput | null>;
   /** True while the editor shows a draft from an earlier visit. */
   isDraftRestored: boolean;
   isScanning: boolean;
@@ -62,6 +64,7 @@ export function useAnnotationEditor({
   // Keeps the saved text on screen during the exit transition.
   const [savedDraft, setSavedDraft] = useState<AnnotationDraft | null>(null);
   const isSavedRef = useRef(false);
+  const textInputRef = useRef<TextInput>(null);
   const draft = savedDraft ?? storedDraft ?? createAnnotationDraft(annotation);
   const errors = validateAnnotationInput(target.type, draft.input);
 
@@ -79,6 +82,8 @@ export function useAnnotationEditor({
     if (isSavedRef.current) return;
     const isValid = Object.keys(errors).length === 0;
     setWasSubmitted(!isValid);
+    // The focus scrolls the field and its error into view.
+    if (errors.text) textInputRef.current?.focus();
     if (!isValid) return;
     await database.runTransaction((transaction) =>
       saveAnnotation(transaction, target, draft, book),
@@ -98,6 +103,7 @@ export function useAnnotationEditor({
   return {
     input: draft.input,
     errors: wasSubmitted ? errors : {},
+    textInputRef,
     isDraftRestored: isDraftRestored && hasDraft,
     isScanning,
     changeInput,

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { selectRecords } from '@/database/readRecords';
 import { markDeleted } from '@/domain/recordContent';
@@ -81,6 +82,13 @@ describe('Save', () => {
     await typeNewNote('  ');
     await pressButton('Save');
     expect(await screen.findByText('Enter the text of the note')).toBeOnTheScreen();
+  });
+
+  it('focuses the text field when it is empty', async () => {
+    await typeNewNote('');
+    const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+    await pressButton('Save');
+    expect(focus).toHaveBeenCalledTimes(1);
   });
 
   it('writes one note on a double tap', async () => {

@@ -18,8 +18,8 @@ export interface CoverChoice {
   path: string | null;
   /** The provider's cover, when it is the one that is shown. */
   fetchedCover: CachedCover | null;
-  /** The text on the photographed cover, largest first. */
-  phrases: string[];
+  /** The text on the photographed cover, largest first. Null until it is photographed. */
+  phrases: string[] | null;
   hasChanges: boolean;
   pickPhoto: Action;
   applyCameraPhoto: (uri: string) => Promise<void>;
@@ -38,7 +38,7 @@ export function useCoverChoice(
   const [selection, setSelection] = useState<CoverSelection>({
     kind: book?.coverSource === 'user' ? 'stored' : 'automatic',
   });
-  const [phrases, setPhrases] = useState<string[]>([]);
+  const [phrases, setPhrases] = useState<string[] | null>(null);
   const fetchedCover = selection.kind === 'automatic' ? providerCover : null;
   const isUserCoverReplaced = selection.kind === 'automatic' && book?.coverSource === 'user';
 
@@ -58,6 +58,7 @@ export function useCoverChoice(
       setPhrases(listCoverPhrases(await services.textRecognizer.recognizeLines(uri)));
     } catch (error) {
       // The photo is still a good cover.
+      setPhrases([]);
       services.crashReporter.reportError(error);
     }
   }

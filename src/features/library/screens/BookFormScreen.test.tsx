@@ -186,6 +186,16 @@ describe('the cover', () => {
     ]);
   });
 
+  it('says when no text could be read from the photo', async () => {
+    const { services } = await openForm();
+    services.textRecognizer.recognizeLines.mockResolvedValue([]);
+    await fillField(TITLE_FIELD, '');
+
+    await photographCover();
+
+    expect(await screen.findByText('No text could be read from the cover.')).toBeOnTheScreen();
+  });
+
   it('leaves no temporary photo behind', async () => {
     const { services } = await openForm();
 

@@ -24,7 +24,7 @@ function getTitle({ book, scan }: BookFormSubject): string {
 function BookForm(subject: BookFormSubject): ReactElement {
   const { book, scan } = subject;
   const { control, autofill, cover, hasChanges, isSavedRef, saveBook } = useBookForm(subject);
-  const lookupNotice = <LookupNotice autofill={autofill} />;
+  const lookupNotice = <LookupNotice autofill={autofill} hasCover={cover.path !== null} />;
   const footer = (
     <>
       <DuplicateWarning control={control} editedBookId={book?.id ?? null} />

@@ -20,6 +20,7 @@ const MAX_TEXT_SCALE = 1.3;
 
 interface ViewfinderProps {
   hasInvalidRead: boolean;
+  isCompact: boolean;
   torch: Torch;
 }
 
@@ -41,22 +42,31 @@ function InvalidReadNotice(): ReactElement {
   );
 }
 
-function Viewfinder({ hasInvalidRead, torch }: ViewfinderProps): ReactElement {
+function Viewfinder({ hasInvalidRead, isCompact, torch }: ViewfinderProps): ReactElement {
   const styles = useStyles();
+  const status = hasInvalidRead ? (
+    <InvalidReadNotice />
+  ) : (
+    <Text color="onPrimary" align="center" maxScale={MAX_TEXT_SCALE}>
+      {isCompact ? 'Line up the next barcode' : 'Line up the barcode on the back cover'}
+    </Text>
+  );
+
   return (
     <Stack gap="sm" style={[styles.viewfinder, { paddingHorizontal: useLayout().gutter }]}>
       <View style={styles.topSpacer} />
       <CameraFrame style={[styles.frame, hasInvalidRead && styles.invalidFrame]} />
-      <View style={styles.status}>
-        {hasInvalidRead ? (
-          <InvalidReadNotice />
-        ) : (
-          <Text color="onPrimary" align="center" maxScale={MAX_TEXT_SCALE}>
-            Line up the barcode on the back cover
-          </Text>
-        )}
-      </View>
-      <TorchButton {...torch} />
+      {isCompact ? (
+        <Row gap="md" style={styles.compactRow}>
+          <View style={styles.compactStatus}>{status}</View>
+          <TorchButton hasText={false} {...torch} />
+        </Row>
+      ) : (
+        <>
+          <View style={styles.status}>{status}</View>
+          <TorchButton {...torch} />
+        </>
+      )}
       <View style={styles.bottomSpacer} />
     </Stack>
   );
@@ -65,6 +75,8 @@ function Viewfinder({ hasInvalidRead, torch }: ViewfinderProps): ReactElement {
 interface BarcodeScannerProps extends Pick<CameraFlowProps, 'alternative' | 'onClose'> {
   onIsbn: (isbn: Isbn) => void;
   isPaused?: boolean;
+  /** Puts the torch beside the instruction, which leaves room for a tall `panel`. */
+  isCompact?: boolean;
   panel?: ReactNode;
 }
 
@@ -72,6 +84,7 @@ interface BarcodeScannerProps extends Pick<CameraFlowProps, 'alternative' | 'onC
 export function BarcodeScanner({
   onIsbn,
   isPaused = false,
+  isCompact = false,
   ...screenProps
 }: BarcodeScannerProps): ReactElement {
   const { readBarcode, hasInvalidRead } = useIsbnReader(onIsbn, isPaused);
@@ -80,7 +93,9 @@ export function BarcodeScanner({
       title="Scan ISBN"
       purpose="Endleaf uses the camera to read a book’s barcode."
       viewProps={{ onBarcode: readBarcode }}
-      renderOverlay={(torch) => <Viewfinder hasInvalidRead={hasInvalidRead} torch={torch} />}
+      renderOverlay={(torch) => (
+        <Viewfinder hasInvalidRead={hasInvalidRead} isCompact={isCompact} torch={torch} />
+      )}
       {...screenProps}
     />
   );
@@ -93,6 +108,8 @@ const useStyles = createThemedStyles((colors) => ({
   frame: { width: 316, maxWidth: '100%', height: 186, flexShrink: 1 },
   invalidFrame: { borderColor: colors.error },
   status: { height: 104, minHeight: 48, flexShrink: 4, justifyContent: 'center' },
+  compactRow: { maxWidth: '100%' },
+  compactStatus: { flexShrink: 1, minHeight: 64, justifyContent: 'center' },
   notice: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,

@@ -32,7 +32,7 @@ export function CoverSettingsSection(): ReactElement | null {
         <ListRow
           icon={Image01Icon}
           title={SWITCH_LABEL}
-          caption="Sends the ISBNs of imported, shared and recommended books too"
+          caption="Sends the ISBN of every book that has no cover"
           trailing={
             <Switch label={SWITCH_LABEL} value={fetchesAllCovers} onChange={changeConsent} />
           }

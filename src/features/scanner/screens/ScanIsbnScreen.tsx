@@ -32,6 +32,7 @@ export function ScanIsbnScreen({ navigation }: ScreenProps<'ScanIsbn'>): ReactEl
       <BarcodeScanner
         onIsbn={scanIsbn}
         isPaused={isbnSheet.isOpen || singleScan.activeIsbn !== null}
+        isCompact={batchScan.entries.length > 0}
         alternative={{ label: 'Manual entry', onPress: () => navigation.replace('BookForm', {}) }}
         panel={panel}
       />

@@ -59,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
   selectedRow: { backgroundColor: colors.primaryContainer },

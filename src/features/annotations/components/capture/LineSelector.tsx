@@ -31,8 +31,7 @@ import type { QuoteCapture } from '../../hooks/useQuoteCapture';
 /** On a shorter screen the preview follows the lines, instead of being pinned under them. */
 const MIN_PINNED_PREVIEW_SCREEN_HEIGHT = 660;
 const PINNED_PREVIEW_HEIGHT_RATIO = 0.22;
-const INSTRUCTION =
-  'Tap each line you want. For a longer passage, tap its first line and hold its last.';
+const INSTRUCTION = 'Tap each line you want, or tap the first and hold the last.';
 
 interface BulkAction {
   label: string;
@@ -86,7 +85,11 @@ export function LineSelector({ capture, page, onFinish }: LineSelectorProps): Re
           onPress={capture.retakePhoto}
         />
         <Button
-          label={hasSelection ? `Use ${formatCount(selectedLineCount, 'line')}` : 'Use lines'}
+          label={
+            hasSelection && !isLargeText
+              ? `Use ${formatCount(selectedLineCount, 'line')}`
+              : 'Use lines'
+          }
           disabled={!hasSelection}
           onPress={onFinish}
         />

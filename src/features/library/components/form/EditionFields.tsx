@@ -18,7 +18,7 @@ interface EditionFieldsProps {
   control: BookFormControl;
   autofill: Autofill;
   /** Text from the photo of the cover, offered as title and author. */
-  coverPhrases: string[];
+  coverPhrases: string[] | null;
   /** Shown under the ISBN. */
   isbnNotice: ReactNode;
 }
@@ -31,7 +31,7 @@ export function EditionFields({
   isbnNotice,
 }: EditionFieldsProps): ReactElement {
   const title = useWatch({ control, name: 'title' });
-  const unusedPhrases = coverPhrases.filter((phrase) => phrase !== title);
+  const unusedPhrases = coverPhrases?.filter((phrase) => phrase !== title);
   return (
     <>
       <TitleField

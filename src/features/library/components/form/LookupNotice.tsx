@@ -4,11 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { Row } from '@/components/layout/Stack';
+import { Row, Stack } from '@/components/layout/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLayout } from '@/themes/layout';
 
 import type { Autofill } from '../../hooks/useAutofill';
+
+interface LookupNoticeProps {
+  autofill: Autofill;
+  hasCover: boolean;
+}
 
 interface LookupStatus {
   message: string;
@@ -27,7 +33,10 @@ function describeCoverLookup({ coverLookup }: Autofill, isOnline: boolean): Look
   return { tone: 'success', message: 'Found by its ISBN.' };
 }
 
-function describeLookup(autofill: Autofill, isOnline: boolean): LookupStatus | null {
+function describeLookup(
+  { autofill, hasCover }: LookupNoticeProps,
+  isOnline: boolean,
+): LookupStatus | null {
   const { state, retry } = autofill.detailsLookup;
   switch (state.kind) {
     case 'idle':
@@ -37,7 +46,9 @@ function describeLookup(autofill: Autofill, isOnline: boolean): LookupStatus | n
     case 'found':
       return describeCoverLookup(autofill, isOnline);
     case 'notFound':
-      return { message: 'No details found for this ISBN. Photograph the cover, or type them in.' };
+      return hasCover
+        ? { message: 'No details found for this ISBN.' }
+        : { message: 'No details found for this ISBN. Photograph the cover, or type them in.' };
     case 'failed':
       return isOnline
         ? { message: 'The lookup did not finish.', retry }
@@ -45,14 +56,15 @@ function describeLookup(autofill: Autofill, isOnline: boolean): LookupStatus | n
   }
 }
 
-export function LookupNotice({ autofill }: { autofill: Autofill }): ReactElement | null {
-  const status = describeLookup(autofill, useIsOnline());
-  const isLoading = autofill.detailsLookup.state.kind === 'loading';
+export function LookupNotice(props: LookupNoticeProps): ReactElement | null {
+  const status = describeLookup(props, useIsOnline());
+  const isLoading = props.autofill.detailsLookup.state.kind === 'loading';
+  const Container = useLayout().isLargeText ? Stack : Row;
   useAnnouncement(status?.message);
 
   if (!status) return null;
   return (
-    <Row gap="md">
+    <Container gap="md">
       <View style={styles.message}>
         <Notice
           message={status.message}
@@ -61,8 +73,8 @@ export function LookupNotice({ autofill }: { autofill: Autofill }): ReactElement
         />
       </View>
       {status.retry && <Button variant="text" label="Try again" onPress={status.retry} />}
-    </Row>
+    </Container>
   );
 }
 
-const styles = StyleSheet.create({ message: { flex: 1 } });
+const styles = StyleSheet.create({ message: { flexGrow: 1, flexShrink: 1 } });

@@ -32,7 +32,8 @@ function useTitleSuggestions(text: string): Edition[] {
 
 interface TitleFieldProps {
   control: BookFormControl;
-  coverPhrases: string[];
+  /** Null until the cover is photographed. */
+  coverPhrases: string[] | null;
   onSuggestion: (edition: Edition) => void;
 }
 
@@ -44,6 +45,8 @@ export function TitleField({ control, coverPhrases, onSuggestion }: TitleFieldPr
   } = useController({ control, name: 'title' });
   const hasAuthor = resolveChipsInput(useWatch({ control, name: 'authors' })).length > 0;
   const suggestions = useTitleSuggestions(hasAuthor ? '' : value.trim());
+  const hasPhrases = coverPhrases !== null && coverPhrases.length > 0;
+  const isCoverUnreadable = coverPhrases?.length === 0;
 
   return (
     <Stack gap="sm">
@@ -51,13 +54,16 @@ export function TitleField({ control, coverPhrases, onSuggestion }: TitleFieldPr
         ref={ref}
         label="Title (required)"
         autoCapitalize="words"
-        placeholder={coverPhrases.length > 0 ? 'Choose from the cover, or type it' : undefined}
+        placeholder={hasPhrases ? 'Choose or type it' : undefined}
+        hint={
+          isCoverUnreadable && value === '' ? 'No text could be read from the cover.' : undefined
+        }
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
         error={fieldState.error?.message}
       />
-      {coverPhrases.length > 0 && (
+      {hasPhrases && (
         <ChipGroup>
           {coverPhrases.map((phrase) => (
             <Chip
