@@ -6,6 +6,7 @@ import type { CameraPermission } from '@/services/Camera';
 import { PanelSelect } from './PanelSelect';
 import { cameraPermissionStore } from '../camera/devCamera';
 import { PROVIDER_MODES, providerModeStore } from '../services/devLookupServices';
+import { RECOGNITION_MODES, recognitionModeStore } from '../services/tesseractTextRecognizer';
 
 const PERMISSION_NAMES: Record<CameraPermission, string> = {
   granted: 'Granted',
@@ -36,6 +37,12 @@ export function ScannerSection(): ReactElement {
         options={PROVIDER_MODES}
         value={modes.tier3}
         onChange={(tier3) => providerModeStore.setState({ tier3 })}
+      />
+      <PanelSelect
+        label="Text recognition"
+        options={RECOGNITION_MODES}
+        value={useStore(recognitionModeStore)}
+        onChange={(mode) => recognitionModeStore.setState(mode)}
       />
     </fieldset>
   );

@@ -1,7 +1,12 @@
 import { createWorker, OEM, type Bbox } from 'tesseract.js';
+import { createStore } from 'zustand';
 
 import { createLazyLoader } from '@/domain/embedding/createLazyLoader';
 import type { RecognizedWord, TextRecognizer } from '@/services/TextRecognizer';
+
+export const RECOGNITION_MODES = { normal: 'Recognise', fail: 'Fail' };
+
+export const recognitionModeStore = createStore<keyof typeof RECOGNITION_MODES>(() => 'normal');
 
 /** Each path is set because its default is a public CDN. */
 const WORKER_OPTIONS = {
@@ -25,6 +30,7 @@ export function createTesseractTextRecognizer(): TextRecognizer {
   const loadWorker = createLazyLoader(() => createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS));
   return {
     async recognizeLines(imageUri) {
+      if (recognitionModeStore.getState() === 'fail') throw new Error('Recognition mode is "fail"');
       const worker = await loadWorker();
       const { data } = await worker.recognize(imageUri, {}, { blocks: true });
       return (data.blocks ?? [])

@@ -42,6 +42,18 @@ scene('quote capture', async ({ app, context, captureState }) => {
   await captureState('quote-editor-scanned');
 });
 
+scene('recognition failure', async ({ app, captureState }) => {
+  await app.openPreview({ library: 'sample' });
+  await app.selectDevOption('Text recognition', 'fail');
+  await app.pressButton(/^Add to/);
+  await app.pressButton(/^Scan quote/);
+  await app.getText('Which book is it from?').waitFor();
+  await app.pressButton(/^The Salt Regent/);
+  await app.pressButton('Take photo');
+  await app.getText('The page could not be read').waitFor();
+  await captureState('quote-recognition-failed');
+});
+
 scene('note drafts', async ({ app, captureState }) => {
   await app.openPreview({ library: 'sample' });
   await app.pressButton(/^The Salt Regent/);

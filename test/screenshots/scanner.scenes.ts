@@ -35,6 +35,9 @@ scene('keep scanning', async ({ app, captureState }) => {
     await app.getText(new RegExp(`${index + 1} books? added`)).waitFor();
   }
   await captureState('scanner-batch');
+  await selectCameraSample(app, 'notIsbn');
+  await app.getText('Not a valid ISBN').waitFor();
+  await captureState('scanner-batch-invalid');
 });
 
 scene('unknown ISBN', async ({ app, captureState }) => {
@@ -102,7 +105,11 @@ scene('missing covers', async ({ app, captureState }) => {
   await app.pressButton('Save');
   await app.pressButton('Back');
   await app.pressTab('Settings');
-  await app.getText('Covers need a connection').scrollIntoViewIfNeeded();
+  await app.getText('Covers need a connection').waitFor();
+  // Each layout moves the covers card, which is just above About.
+  await app.getControl('button', 'About').evaluate((row) => {
+    setInterval(() => row.scrollIntoView(), 100);
+  });
   await captureState('covers-offline');
   await app.pressButton('Stop fetching covers');
   await captureState('covers-question');
