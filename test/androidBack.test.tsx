@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { buildBook } from './builders';
-import { buildRecognizedLines } from './fakes/fakeTextRecognizer';
 import { readImportFixture } from './importFiles';
 import { chooseImportFile, openImportScreen } from './importScreens';
 import { fillField, pressButton, renderApp } from './renderApp';
+import { scanPage } from './scanPage';
 
 const backHandlers = new Set<() => boolean | null | undefined>();
 
@@ -52,17 +52,7 @@ it('returns from an import preview to the list of sources', async () => {
 });
 
 it('returns from the lines of a scanned page to the camera', async () => {
-  const { services } = await renderApp({ records: [buildBook()] });
-  services.textRecognizer.recognizeLines.mockResolvedValue(buildRecognizedLines(['Salt keeps.']));
-  for (const name of [
-    'Add to your library',
-    /^Scan quote/,
-    /^The Salt Road, Imogen Harte$/,
-    'Take photo',
-  ]) {
-    await pressButton(name);
-  }
-  await screen.findByRole('checkbox', { name: 'Salt keeps.' });
+  await scanPage(['Salt keeps.']);
 
   pressAndroidBack();
 

@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildBook } from '@test/builders';
-import { buildRecognizedLines } from '@test/fakes/fakeTextRecognizer';
 import { pressButton, pressControl, renderApp, waitUntilGone } from '@test/renderApp';
+import { scanPage } from '@test/scanPage';
 
 const GESTURE_PATTERN = /\bonLongPress\b|\bGesture\.|\bPanResponder\b|Swipeable\b|\bonRefresh\b/;
 
@@ -57,22 +57,7 @@ it('moves a LinkCard in the LinkList without a drag', async () => {
 });
 
 it('selects a range of a LineList without a long press', async () => {
-  const { services } = await renderApp({ records: [buildBook()] });
-  services.textRecognizer.recognizeLines.mockResolvedValue(
-    buildRecognizedLines([
-      'A harbour is a promise',
-      'that was made in stone',
-      'long before the ships.',
-    ]),
-  );
-  for (const name of [
-    'Add to your library',
-    /^Scan quote/,
-    /^The Salt Road, Imogen Harte$/,
-    'Take photo',
-  ]) {
-    await pressButton(name);
-  }
+  await scanPage(['A harbour is a promise', 'that was made in stone', 'long before the ships.']);
 
   await pressControl('checkbox', /^A harbour/);
   await pressControl('checkbox', /^long before/);

@@ -55,8 +55,8 @@ export function RatingInput({ rating, onChange }: RatingInputProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  // Aligns the first star, not its touch target, with the text above.
-  input: { marginLeft: -10 },
+  // Aligns the outer stars, not their touch targets, with the text above.
+  input: { marginHorizontal: -10 },
   star: {
     width: 44,
     height: TOUCH_TARGET_SIZE,
