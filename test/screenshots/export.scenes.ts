@@ -54,16 +54,26 @@ scene('restore', async ({ app, captureState }) => {
   await captureState('restore-preview-changed-since');
 });
 
+scene('restore duplicates', async ({ app, captureState }) => {
+  await app.openPreview();
+  await app.pressButton('Add manually');
+  await app.fillField(/^Title/, 'Tide Tables');
+  await app.pressButton(/^Save/);
+  await app.pressButton('Back');
+  await openBackupScreen(app);
+  await app.chooseFile('Choose a backup', BACKUP_FIXTURE_PATH);
+  await app.pressButton('Restore');
+  await app.getControl('button', 'Review duplicates').waitFor();
+  await captureState('restore-result-duplicates');
+});
+
 scene('backup progress', async ({ app, captureState }) => {
   await app.openPreview({ library: 'sample' });
   await openBackupScreen(app);
-  // Dropping zero-delay timers suspends the backup where it first yields.
+  // The backup is suspended at the hash of its second file.
   await app.page.evaluate(() => {
-    const scheduleTimer = window.setTimeout;
-    Object.assign(window, {
-      setTimeout: (handler: TimerHandler, delay?: number) =>
-        delay === 0 ? 0 : scheduleTimer(handler, delay),
-    });
+    const digests = [new ArrayBuffer(32)];
+    crypto.subtle.digest = async () => digests.pop() ?? new Promise(() => undefined);
   });
   await app.pressButton('Back up now');
   await app.getControl('progressbar', 'Backing up').waitFor();
