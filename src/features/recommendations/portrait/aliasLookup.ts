@@ -3,8 +3,8 @@ import type { DescriptorKey } from '@/domain/recommendations/descriptors';
 import { AMBIGUOUS_ALIASES, DESCRIPTOR_ALIASES } from './descriptorAliases';
 import {
   removeGenericWords,
-  removeHousekeepingPhrases,
-  removeHousekeepingWords,
+  removeNonTopicPhrases,
+  removeNonTopicWords,
   splitLabelWords,
 } from './labelWords';
 
@@ -41,17 +41,17 @@ function findPhraseAlias(words: readonly string[]): DescriptorKey | null {
 /** Finds the descriptor that `label` names: "Sci-Fi", "scifi", "classic sci-fi to read". */
 export function findExactDescriptor(label: string): DescriptorKey | null {
   const words = splitLabelWords(label);
-  const contentWords = removeHousekeepingWords(words);
+  const contentWords = removeNonTopicWords(words);
   return (
     findAlias(words) ??
     findAlias(contentWords) ??
-    findPhraseAlias(removeHousekeepingPhrases(words)) ??
+    findPhraseAlias(removeNonTopicPhrases(words)) ??
     findAlias(removeGenericWords(contentWords))
   );
 }
 
 /** A compound is a kind of its last word: "product design" is design. */
 export function findLastWordDescriptor(label: string): DescriptorKey | null {
-  const lastWord = removeGenericWords(removeHousekeepingWords(splitLabelWords(label))).at(-1);
+  const lastWord = removeGenericWords(removeNonTopicWords(splitLabelWords(label))).at(-1);
   return lastWord === undefined || AMBIGUOUS_ALIASES.has(lastWord) ? null : findAlias([lastWord]);
 }

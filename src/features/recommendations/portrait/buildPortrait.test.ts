@@ -87,7 +87,7 @@ describe('buildPortrait', () => {
     expect(portrait.topLabels).toEqual([{ name: 'power', bookCount: 2 }]);
   });
 
-  it('omits housekeeping shelves from topLabels', async () => {
+  it('omits non-topic shelves from topLabels', async () => {
     const portrait = await buildPortraitOf([{ tags: ['to-read', '2023', 'umbrella'] }]);
 
     expect(portrait.topLabels).toEqual([{ name: 'umbrella', bookCount: 1 }]);

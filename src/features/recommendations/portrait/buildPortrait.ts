@@ -13,7 +13,7 @@ import type { EmbeddingModel } from '@/services/EmbeddingModel';
 import type { SqlReader } from '@/services/SqlDatabase';
 
 import { findExactDescriptor } from './aliasLookup';
-import { isHousekeepingLabel } from './labelWords';
+import { isNonTopicLabel } from './labelWords';
 import { mapLabel } from './mapLabel';
 
 export const MIN_LABELLED_BOOK_COUNT = 3;
@@ -30,7 +30,7 @@ export interface PortraitLabel {
 
 export interface Portrait {
   labelledBookCount: number;
-  /** The most used tags and themes, without housekeeping shelves. They stay on the device. */
+  /** The most used tags and themes, without non-topic shelves. They stay on the device. */
   topLabels: PortraitLabel[];
   /** The whole content of a recommendation request, heaviest first. */
   descriptors: WeightedDescriptor[];
@@ -100,7 +100,7 @@ export async function buildPortrait(
   return {
     labelledBookCount,
     topLabels: mappedLabels
-      .filter(({ key, name }) => key !== null || !isHousekeepingLabel(name))
+      .filter(({ key, name }) => key !== null || !isNonTopicLabel(name))
       .slice(0, TOP_LABEL_COUNT)
       .map(({ name, bookRowIds }) => ({ name, bookCount: bookRowIds.length })),
     descriptors: weighDescriptors(mappedLabels),

@@ -13,7 +13,7 @@ const GENERIC_WORDS =
   novels of on popular read reader readers reads stories stuff to with writer writers you`);
 
 /** Words about a copy's status, format, length, source, rating or prizes, which say nothing of its content. */
-const HOUSEKEEPING_WORDS = createWordSet(`abandoned amazon arc arcs audible audio audiobook
+const NON_TOPIC_WORDS = createWordSet(`abandoned amazon arc arcs audible audio audiobook
   audiobooks award awards best bestseller bestsellers bookclub bookshelf borrow borrowed bought
   box buy calibre challenge club copies copy currently default digital dnf donated
   done downloaded dropped ebook ebooks edition editions epub fav fave faves favorite favorites
@@ -27,7 +27,7 @@ const HOUSEKEEPING_WORDS = createWordSet(`abandoned amazon arc arcs audible audi
   shortlisted signed someday standalone standalones tbr toread trilogies trilogy unfinished
   unread unsorted want watched winner winners winning wishlist`);
 
-const HOUSEKEEPING_PHRASES = [
+const NON_TOPIC_PHRASES = [
   '[1-5] stars?',
   '20\\d\\d',
   '(?:borrowed|gifts?|lent|loaned|recommended) (?:by|for|from|to) .+',
@@ -52,7 +52,7 @@ const HOUSEKEEPING_PHRASES = [
   'to (?:get|sell|trade)',
   'trade paperbacks?',
 ];
-const HOUSEKEEPING_PHRASE_PATTERN = new RegExp(`\\b(?:${HOUSEKEEPING_PHRASES.join('|')})\\b`, 'g');
+const NON_TOPIC_PHRASE_PATTERN = new RegExp(`\\b(?:${NON_TOPIC_PHRASES.join('|')})\\b`, 'g');
 const NUMBER_PATTERN = /^\d+$/;
 
 /** Splits `label` into words without case, accents, punctuation or articles. */
@@ -65,20 +65,20 @@ export function removeGenericWords(words: readonly string[]): string[] {
   return words.filter((word) => !GENERIC_WORDS.has(word));
 }
 
-export function removeHousekeepingPhrases(words: readonly string[]): string[] {
-  return words.join(' ').replace(HOUSEKEEPING_PHRASE_PATTERN, '').split(' ').filter(Boolean);
+export function removeNonTopicPhrases(words: readonly string[]): string[] {
+  return words.join(' ').replace(NON_TOPIC_PHRASE_PATTERN, '').split(' ').filter(Boolean);
 }
 
 /** Removes both the phrases and the single words. */
-export function removeHousekeepingWords(words: readonly string[]): string[] {
-  return removeHousekeepingPhrases(words).filter((word) => !HOUSEKEEPING_WORDS.has(word));
+export function removeNonTopicWords(words: readonly string[]): string[] {
+  return removeNonTopicPhrases(words).filter((word) => !NON_TOPIC_WORDS.has(word));
 }
 
 /** True for a label such as "to-read", "2023" or "borrowed from Sam". */
-export function isHousekeepingLabel(label: string): boolean {
+export function isNonTopicLabel(label: string): boolean {
   const words = splitLabelWords(label);
   return (
-    removeHousekeepingWords(words).length < words.length ||
+    removeNonTopicWords(words).length < words.length ||
     removeGenericWords(words).every((word) => NUMBER_PATTERN.test(word))
   );
 }

@@ -67,7 +67,7 @@ describe('mapLabel with the model', () => {
     'read-in-high-school',
     'read-in-german',
     'newbery-award-winners',
-  ])('returns null for the housekeeping label %s', async (label) => {
+  ])('returns null for the non-topic label %s', async (label) => {
     expect(await mapLabel(nodeEmbeddingModel, label)).toBeNull();
   });
 });

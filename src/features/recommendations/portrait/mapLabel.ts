@@ -3,7 +3,7 @@ import type { EmbeddingModel } from '@/services/EmbeddingModel';
 
 import { findExactDescriptor, findLastWordDescriptor } from './aliasLookup';
 import { findNearestDescriptor } from './findNearestDescriptor';
-import { isHousekeepingLabel } from './labelWords';
+import { isNonTopicLabel } from './labelWords';
 
 /** Maps a tag or theme to its descriptor. With a null `model`, only aliases map. */
 export async function mapLabel(
@@ -12,6 +12,6 @@ export async function mapLabel(
 ): Promise<DescriptorKey | null> {
   const aliasKey = findExactDescriptor(label) ?? findLastWordDescriptor(label);
   if (aliasKey !== null) return aliasKey;
-  if (model === null || isHousekeepingLabel(label)) return null;
+  if (model === null || isNonTopicLabel(label)) return null;
   return findNearestDescriptor(model, label);
 }
