@@ -27,6 +27,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// The list needs hooks that Reanimated's mock lacks. test/e2e/researchLinks.spec.ts covers dragging.
+jest.mock('react-native-reorderable-list', () => ({
+  ...jest.requireActual('react-native-reorderable-list'),
+  __esModule: true,
+  default: jest.requireActual('react-native').FlatList,
+  useReorderableDrag: () => jest.fn(),
+}));
+
 // A fixed seed makes every property test repeatable.
 configureGlobal({ seed: 20270108, numRuns: 100 });
 
