@@ -52,6 +52,7 @@ scene('Android backup', async ({ app, captureState }) => {
   await app.pressControl('switch', 'Google backup');
   await captureState('auto-backup-turn-off');
   await app.pressButton('Cancel');
+  await app.getText('Turn off backup?').waitFor({ state: 'hidden' });
   await app.pressButton(/^Choose a folder/);
   await captureState('auto-backup-location-sheet');
   await app.pressControl('radio', /^A folder you choose/);
