@@ -5,6 +5,7 @@ body,
   margin: 0;
 }
 html {
+  overflow: hidden;
   background: #6f685d;
 }
 body {
@@ -21,6 +22,12 @@ body * {
 }
 body textarea {
   field-sizing: content;
+}
+/* The web navigator gives a covered screen `display: none`. Its list then measures every row as
+   0 high and mounts them all. On a phone a covered screen keeps its size. */
+body [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 
 .preview-message {
