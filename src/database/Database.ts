@@ -7,7 +7,7 @@ export type ChangeTopic = 'library' | 'pendingChanges' | 'sync';
 
 type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
 
-export interface DatabaseContext {
+export interface DatabaseEnvironment {
   installId: string;
   /** BCP 47 tag that orders titles and authors. */
   locale: string;
@@ -15,7 +15,7 @@ export interface DatabaseContext {
   createUuid: () => string;
 }
 
-export interface Transaction extends SqlDatabase, DatabaseContext {
+export interface Transaction extends SqlDatabase, DatabaseEnvironment {
   /** Tells subscribers about `topic` once the transaction has committed. */
   markChanged(topic: ChangeTopic): void;
 }
@@ -30,7 +30,10 @@ export interface Database extends SqlReader {
 }
 
 /** Serializes use of `connection`, so no caller sees or rolls back another's uncommitted write. */
-export function createDatabase(connection: SqlDatabase, context: DatabaseContext): Database {
+export function createDatabase(
+  connection: SqlDatabase,
+  environment: DatabaseEnvironment,
+): Database {
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
 
@@ -55,7 +58,7 @@ export function createDatabase(connection: SqlDatabase, context: DatabaseContext
       const topics = new Set<ChangeTopic>();
       const transaction: Transaction = {
         ...connection,
-        ...context,
+        ...environment,
         markChanged: (topic) => topics.add(topic),
       };
       const result = await mutex.runExclusive(() => commitWork(() => work(transaction)));

@@ -1,6 +1,6 @@
 import { buildBook } from '@test/builders';
 import {
-  createDatabaseContext,
+  createDatabaseEnvironment,
   createInMemoryConnection,
   createInMemoryDatabase,
   createSeededDatabase,
@@ -49,11 +49,11 @@ describe('listBooks', () => {
   it('sorts by the new locale after the locale changes', async () => {
     const connection = createInMemoryConnection();
     await seedRecords(
-      await openDatabase(connection, createDatabaseContext()),
+      await openDatabase(connection, createDatabaseEnvironment()),
       buildBooksInReverse(['Zebra', 'Åsa']),
     );
 
-    const database = await openDatabase(connection, createDatabaseContext({ locale: 'sv-SE' }));
+    const database = await openDatabase(connection, createDatabaseEnvironment({ locale: 'sv-SE' }));
 
     expect(await listTitles(database, 'title')).toEqual(['Zebra', 'Åsa']);
   });

@@ -1,6 +1,6 @@
 import type { SqlDatabase } from '@/services/SqlDatabase';
 
-import { createDatabase, type Database, type DatabaseContext } from './Database';
+import { createDatabase, type Database, type DatabaseEnvironment } from './Database';
 import { MIGRATIONS } from './migrations/migrationList';
 import { applyMigrations, readSupportedSchemaVersion } from './migrations/migrator';
 import { refreshSortKeys } from './refreshSortKeys';
@@ -15,11 +15,11 @@ const CONNECTION_SETTINGS = `
 
 export async function openDatabase(
   connection: SqlDatabase,
-  context: DatabaseContext,
+  environment: DatabaseEnvironment,
 ): Promise<Database> {
   const schemaVersion = await readSupportedSchemaVersion(connection, MIGRATIONS);
   await connection.executeScript(CONNECTION_SETTINGS);
-  const database = createDatabase(connection, context);
+  const database = createDatabase(connection, environment);
   await applyMigrations(database, MIGRATIONS, schemaVersion);
   await database.runTransaction(refreshSortKeys);
   return database;

@@ -1,7 +1,7 @@
 import BetterSqlite3 from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 
-import type { Database, DatabaseContext } from '@/database/Database';
+import type { Database, DatabaseEnvironment } from '@/database/Database';
 import { openDatabase } from '@/database/openDatabase';
 import { saveRecords } from '@/database/writeRecords';
 import type { RecordContent } from '@/domain/records';
@@ -13,7 +13,9 @@ export function createInMemoryConnection(): SqlDatabase {
   return createNodeSqlDatabase(new BetterSqlite3(':memory:'));
 }
 
-export function createDatabaseContext(overrides: Partial<DatabaseContext> = {}): DatabaseContext {
+export function createDatabaseEnvironment(
+  overrides: Partial<DatabaseEnvironment> = {},
+): DatabaseEnvironment {
   return {
     installId: 'device-a',
     locale: 'en-GB',
@@ -23,8 +25,10 @@ export function createDatabaseContext(overrides: Partial<DatabaseContext> = {}):
   };
 }
 
-export function createInMemoryDatabase(context: Partial<DatabaseContext> = {}): Promise<Database> {
-  return openDatabase(createInMemoryConnection(), createDatabaseContext(context));
+export function createInMemoryDatabase(
+  environment: Partial<DatabaseEnvironment> = {},
+): Promise<Database> {
+  return openDatabase(createInMemoryConnection(), createDatabaseEnvironment(environment));
 }
 
 /** Saves `records` as a reader's edit. */

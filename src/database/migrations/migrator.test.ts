@@ -1,4 +1,4 @@
-import { createDatabaseContext, createInMemoryConnection } from '@test/fakes/inMemoryDatabase';
+import { createDatabaseEnvironment, createInMemoryConnection } from '@test/fakes/inMemoryDatabase';
 
 import { createDatabase } from '../Database';
 import { applyMigrations, NewerSchemaError, readSupportedSchemaVersion } from './migrator';
@@ -9,7 +9,7 @@ const MIGRATIONS = [
 ];
 
 async function createDatabaseAtVersion(schemaVersion: number) {
-  const database = createDatabase(createInMemoryConnection(), createDatabaseContext());
+  const database = createDatabase(createInMemoryConnection(), createDatabaseEnvironment());
   await applyMigrations(database, MIGRATIONS.slice(0, schemaVersion), 0);
   return database;
 }

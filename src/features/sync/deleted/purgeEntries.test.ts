@@ -7,7 +7,7 @@ import { openDatabase } from '@/database/openDatabase';
 import { countRows } from '@/database/sql';
 import { buildBook, buildCrossRef, buildNote, buildQuote } from '@test/builders';
 import { createFakeCloudStorage } from '@test/fakes/fakeCloudStorage';
-import { createDatabaseContext } from '@test/fakes/inMemoryDatabase';
+import { createDatabaseEnvironment } from '@test/fakes/inMemoryDatabase';
 import { createNodeSqlDatabase } from '@test/fakes/nodeSqlDatabase';
 import { saveBookWithCover } from '@test/sync/saveBookWithCover';
 import { createSyncedAccount, createTestAccount, TestDevice } from '@test/sync/TestDevice';
@@ -47,7 +47,7 @@ describe('on disk', () => {
   });
 
   it('leaves no purged text in the tables, the search index or the write-ahead log', async () => {
-    const context = createDatabaseContext();
+    const context = createDatabaseEnvironment();
     const database = await openDatabase(createNodeSqlDatabase(connection), context);
     const device = new TestDevice(database, { ...context, storage: createFakeCloudStorage() });
     await device.saveRecords(...records);
