@@ -10,6 +10,9 @@ import {
 
 const SQLITE_MODULE_URL = '/vendor/sqlite/sqlite3.mjs';
 
+// Exclusive locking lets the write-ahead log work without shared memory.
+const STORAGE_SETTINGS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = NORMAL';
+
 let database: Database | null = null;
 
 async function loadSqlite(): Promise<Sqlite3Static> {
@@ -34,7 +37,7 @@ async function openStoredDatabase(directoryName: string): Promise<Database> {
   const releaseLock = await acquireLock(directoryName);
   const sqlite = await loadSqlite();
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: directoryName });
-  const storedDatabase = new pool.OpfsSAHPoolDb('/endleaf.db');
+  const storedDatabase = new pool.OpfsSAHPoolDb('/endleaf.db').exec(STORAGE_SETTINGS);
 
   channel.addEventListener('message', ({ data }) => {
     if (data !== directoryName && data !== RELEASE_ALL) return;
