@@ -23,4 +23,6 @@ module.exports = {
   ],
   // The first screen test of a run waits for Babel to transform React Native.
   testTimeout: 120_000,
+  // Each screen test file loads the whole app, so a worker is replaced before it runs out of heap.
+  workerIdleMemoryLimit: '1500MB',
 };
