@@ -55,13 +55,13 @@ export async function evaluateMapping(
     });
   }
 
-  const kept = results.filter(({ actualKey }) => actualKey !== NO_DESCRIPTOR);
+  const mappedResults = results.filter(({ actualKey }) => actualKey !== NO_DESCRIPTOR);
   const meaningful = results.filter(({ acceptedKeys }) => !acceptedKeys.includes(NO_DESCRIPTOR));
   return {
-    keptCount: kept.length,
-    correctCount: kept.filter(isCorrect).length,
+    keptCount: mappedResults.length,
+    correctCount: mappedResults.filter(isCorrect).length,
     meaningfulCount: meaningful.length,
-    keptMeaningfulCount: meaningful.filter((result) => kept.includes(result)).length,
+    keptMeaningfulCount: meaningful.filter((result) => mappedResults.includes(result)).length,
     failures: results.filter((result) => !isCorrect(result)),
   };
 }

@@ -9,8 +9,10 @@ import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AnnotationDetailScreen } from '@/features/annotations/screens/AnnotationDetailScreen';
-import { AnnotationEditorScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
-import { QuoteScanScreen } from '@/features/annotations/screens/AnnotationEditorScreen';
+import {
+  AnnotationEditorScreen,
+  QuoteScanScreen,
+} from '@/features/annotations/screens/AnnotationEditorScreen';
 import { QuoteBookPickerScreen } from '@/features/annotations/screens/QuoteBookPickerScreen';
 import { BackupScreen } from '@/features/export/screens/BackupScreen';
 import { ImportScreen } from '@/features/import/screens/ImportScreen';
