@@ -74,35 +74,43 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+
         <Stack.Screen name="BookDetail" component={BookDetailScreen} />
         <Stack.Screen name="BookForm" component={BookFormScreen} />
+        <Stack.Screen name="ScanIsbn" component={ScanIsbnScreen} />
         <Stack.Screen name="CrossRefPicker" component={CrossRefPickerScreen} />
+        <Stack.Screen name="CrossRefEditor" component={CrossRefEditorScreen} />
+
         <Stack.Screen name="AnnotationDetail" component={AnnotationDetailScreen} />
         <Stack.Screen name="AnnotationEditor" component={AnnotationEditorScreen} />
-        <Stack.Screen name="CrossRefEditor" component={CrossRefEditorScreen} />
-        <Stack.Screen name="Appearance" component={AppearanceScreen} />
-        <Stack.Screen name="ResearchLinks" component={ResearchLinksScreen} />
-        <Stack.Screen name="ResearchLinkPresets" component={ResearchLinkPresetsScreen} />
-        <Stack.Screen name="ResearchLinkEditor" component={ResearchLinkEditorScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-        <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
-        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+        <Stack.Screen name="QuoteBookPicker" component={QuoteBookPickerScreen} />
+        <Stack.Screen name="QuoteScan" component={QuoteScanScreen} />
+
         <Stack.Screen name="Passages" component={PassagesScreen} />
         <Stack.Screen name="AllMatches" component={AllMatchesScreen} />
         <Stack.Screen name="BookSearch" component={BookSearchScreen} />
-        <Stack.Screen name="QuoteScan" component={QuoteScanScreen} />
-        <Stack.Screen name="QuoteBookPicker" component={QuoteBookPickerScreen} />
-        <Stack.Screen name="ScanIsbn" component={ScanIsbnScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Credits" component={CreditsScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
+
         <Stack.Screen name="Labels" component={LabelsScreen} />
         <Stack.Screen name="DuplicateBooks" component={DuplicateBooksScreen} />
         <Stack.Screen name="MergePicker" component={MergePickerScreen} />
         <Stack.Screen name="MergeBooks" component={MergeBooksScreen} />
+
         <Stack.Screen name="SharedItem" component={SharedItemScreen} />
         <Stack.Screen name="QuoteImage" component={QuoteImageScreen} />
+
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+
+        <Stack.Screen name="ResearchLinks" component={ResearchLinksScreen} />
+        <Stack.Screen name="ResearchLinkPresets" component={ResearchLinkPresetsScreen} />
+        <Stack.Screen name="ResearchLinkEditor" component={ResearchLinkEditorScreen} />
+
+        <Stack.Screen name="Appearance" component={AppearanceScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

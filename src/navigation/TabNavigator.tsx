@@ -21,9 +21,9 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
   Library: LibraryIcon,
+  Search: Search01Icon,
   Recommendations: CompassIcon,
   Settings: Settings01Icon,
-  Search: Search01Icon,
 };
 
 export function TabNavigator(): ReactElement {

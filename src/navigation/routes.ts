@@ -6,30 +6,27 @@ import type { AnnotationType } from '@/domain/records';
 
 export type TabParamList = {
   Library: undefined;
+  Search: undefined;
   Recommendations: undefined;
   Settings: undefined;
-  Search: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
   BookDetail: { bookId: string };
   /** Edits the book with bookId, confirms a scan that is not stored yet, or adds a book. */
   BookForm: { bookId?: string; scan?: { isbn13: string; result: LookupResult } };
+  ScanIsbn: undefined;
   CrossRefPicker: { bookId: string };
+  CrossRefEditor: { bookId: string; otherBookId: string; crossRefId?: string };
+
   AnnotationDetail: { type: AnnotationType; annotationId: string };
   /** Edits the note or quote with annotationId, or adds one to the book. */
   AnnotationEditor: { type: AnnotationType; bookId: string; annotationId?: string };
-  CrossRefEditor: { bookId: string; otherBookId: string; crossRefId?: string };
-  Appearance: undefined;
-  ResearchLinks: undefined;
-  ResearchLinkPresets: undefined;
-  /** Edits the link with linkId, or adds one, for the catalog system with systemId if given. */
-  ResearchLinkEditor: { linkId?: string; systemId?: string };
-  About: undefined;
-  Licenses: undefined;
-  LicenseText: { packageId: string };
-  RecentlyDeleted: undefined;
+  QuoteBookPicker: undefined;
+  QuoteScan: { bookId: string };
+
   Passages: {
     collection: 'quotes' | 'notes' | 'favorites';
     query?: string;
@@ -38,19 +35,30 @@ export type RootStackParamList = {
   };
   AllMatches: { type: 'book' | 'crossRef'; query: string };
   BookSearch: { bookId: string };
-  QuoteScan: { bookId: string };
-  QuoteBookPicker: undefined;
-  ScanIsbn: undefined;
-  Import: undefined;
-  Credits: undefined;
-  Backup: undefined;
+
   Labels: undefined;
   DuplicateBooks: undefined;
   MergePicker: { bookId: string };
   MergeBooks: { bookId: string; otherBookId: string };
+
   /** payload is the fragment of a share link. */
   SharedItem: { payload: string };
   QuoteImage: { quoteId: string };
+
+  Import: undefined;
+  Backup: undefined;
+  RecentlyDeleted: undefined;
+
+  ResearchLinks: undefined;
+  ResearchLinkPresets: undefined;
+  /** Edits the link with linkId, or adds one, for the catalog system with systemId if given. */
+  ResearchLinkEditor: { linkId?: string; systemId?: string };
+
+  Appearance: undefined;
+  About: undefined;
+  Credits: undefined;
+  Licenses: undefined;
+  LicenseText: { packageId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
