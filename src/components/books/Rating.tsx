@@ -16,7 +16,14 @@ export function RatingStars({ rating }: { rating: number }): ReactElement {
   return (
     <View role="img" aria-label={formatCount(rating, 'star')} style={styles.row}>
       {STAR_VALUES.map((value) => (
-        <Icon key={value} source={StarIcon} size={14} color="rating" isFilled={value <= rating} />
+        <Icon
+          key={value}
+          source={StarIcon}
+          size={14}
+          color="rating"
+          isFilled={value <= rating}
+          isInline
+        />
       ))}
     </View>
   );

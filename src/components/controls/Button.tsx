@@ -55,7 +55,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isBusy && <ActivityIndicator aria-hidden size={ICON_SIZE} color={colors[color]} />}
-      {!isBusy && icon && <Icon source={icon} size={ICON_SIZE} color={color} />}
+      {!isBusy && icon && <Icon source={icon} size={ICON_SIZE} color={color} isInline />}
       <Text
         variant={variant === 'text' ? 'captionStrong' : 'bodyStrong'}
         color={color}
@@ -82,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },
-  filled: { backgroundColor: colors.primary },
+  filled: { backgroundColor: colors.primary, borderWidth: 1, borderColor: colors.primary },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline },
   destructive: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.error },
   text: { paddingHorizontal: 0 },

@@ -14,5 +14,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  cell: { flexGrow: 1, minWidth: 120, maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: 104, maxWidth: '100%' },
 });

@@ -47,7 +47,7 @@ export function Chip({
   const style = [styles.chip, styles[appearance]];
   const content = (
     <>
-      {icon && <Icon source={icon} size={15} color={color} />}
+      {icon && <Icon source={icon} size={15} color={color} isInline />}
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={color}
@@ -56,7 +56,7 @@ export function Chip({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon source={trailingIcon} size={15} color={color} />}
+      {trailingIcon && <Icon source={trailingIcon} size={15} color={color} isInline />}
     </>
   );
 

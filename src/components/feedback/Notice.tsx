@@ -2,7 +2,7 @@ import AlertCircleIcon from '@hugeicons/core-free-icons/AlertCircleIcon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorName } from '@/themes/colors';
@@ -24,6 +24,7 @@ interface NoticeProps {
   message: string;
   tone?: keyof typeof TONES;
   icon?: IconSource;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** An icon and a sentence. An error is also announced. */
@@ -31,15 +32,16 @@ export function Notice({
   message,
   tone = 'info',
   icon = TONES[tone].icon,
+  style,
 }: NoticeProps): ReactElement {
   const { color } = TONES[tone];
   const firstLineHeight = CAPTION_LINE_HEIGHT * useLayout().fontScale;
   useAnnouncement(tone === 'error' ? message : null);
 
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, style]}>
       <View style={[styles.icon, { height: firstLineHeight }]}>
-        <Icon source={icon} size={18} color={color} />
+        <Icon source={icon} size={18} color={color} isInline />
       </View>
       <Text variant="caption" color={color} style={styles.message}>
         {message}

@@ -77,7 +77,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
       >
         {children}
       </ScrollView>
@@ -104,5 +104,11 @@ const useStyles = createThemedStyles((colors) => ({
   handle: { width: 40, height: 4, borderRadius: RADII.full, backgroundColor: colors.outline },
   title: { marginHorizontal: SPACING.xl, marginBottom: SPACING.xs },
   content: { gap: SPACING.xl, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
-  footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+  contentAboveFooter: { paddingBottom: SPACING.lg },
+  footer: {
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+  },
 }));

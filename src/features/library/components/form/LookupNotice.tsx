@@ -72,9 +72,19 @@ export function LookupNotice(props: LookupNoticeProps): ReactElement | null {
           icon={isLoading ? Search01Icon : undefined}
         />
       </View>
-      {status.retry && <Button variant="text" label="Try again" onPress={status.retry} />}
+      {status.retry && (
+        <Button
+          variant="text"
+          label="Try again"
+          onPress={status.retry}
+          style={styles.retryButton}
+        />
+      )}
     </Container>
   );
 }
 
-const styles = StyleSheet.create({ message: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  message: { flexGrow: 1, flexShrink: 1 },
+  retryButton: { alignSelf: 'flex-start' },
+});
