@@ -9,6 +9,8 @@ import { Text } from '../Text';
 import { Illustration, type IllustrationName } from './Illustration';
 
 const BASE_WIDTH = 296;
+/** Below this screen height, a full-size illustration pushes the buttons out of view. */
+const SHORT_SCREEN_HEIGHT = 660;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -27,10 +29,12 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps): ReactElement {
-  const maxWidth = BASE_WIDTH * Math.max(1, useLayout().fontScale);
+  const { fontScale, height } = useLayout();
+  const maxWidth = BASE_WIDTH * Math.max(1, fontScale);
+  const isHeightLimited = isCompact || height < SHORT_SCREEN_HEIGHT;
   return (
-    <View style={[styles.container, isCompact && styles.compactContainer, { maxWidth }]}>
-      <Illustration name={illustration} width={isCompact ? 120 : 200} />
+    <View style={[styles.container, isHeightLimited && styles.compactContainer, { maxWidth }]}>
+      <Illustration name={illustration} width={isHeightLimited ? 120 : 200} />
       <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
         {title}
       </Text>

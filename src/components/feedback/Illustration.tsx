@@ -45,6 +45,23 @@ function Shelf({ colors }: DrawingProps): ReactElement {
   );
 }
 
+function FullShelf({ colors }: DrawingProps): ReactElement {
+  return (
+    <>
+      <Rect x={24} y={28} width={26} height={92} rx={2} fill={colors.onQuoteSurfaceVariant} />
+      <Path d="M24 42h26M24 106h26M31 62h12M31 68h12" stroke={colors.gilt} opacity={0.7} />
+      <Rect x={54} y={42} width={20} height={78} rx={2} fill={colors.rating} />
+      <Path d="M54 54h20M54 108h20" stroke={colors.gilt} strokeWidth={3} />
+      <Spine colors={colors} x={78} />
+      <G transform="rotate(-13 130 120)">
+        <Rect x={130} y={30} width={26} height={90} rx={2} fill={colors.outline} />
+        <Path d="M130 44h26M130 106h26" stroke={colors.gilt} opacity={0.7} />
+        <Circle cx={143} cy={75} r={4} fill={colors.gilt} />
+      </G>
+    </>
+  );
+}
+
 function PageWithPencil({ colors }: DrawingProps): ReactElement {
   return (
     <>
@@ -128,7 +145,7 @@ function BlottedPage({ colors }: DrawingProps): ReactElement {
   return (
     <>
       <Page colors={colors} />
-      <G fill={colors.primary}>
+      <G fill={colors.onQuoteSurface}>
         <Path d="M92 42c5-9 13-4 14 2s13 1 13 10-9 7-7 15-9 12-14 6-14 5-17-3 5-9-1-14 0-14 6-12 4-1 6-4z" />
         <Circle cx={124} cy={70} r={3} />
         <Circle cx={74} cy={38} r={2.2} />
@@ -176,6 +193,7 @@ function CameraBesideBook({ colors }: DrawingProps): ReactElement {
 const DRAWINGS = {
   camera: CameraBesideBook,
   shelf: Shelf,
+  fullShelf: FullShelf,
   page: PageWithPencil,
   quote: QuotedPage,
   search: SearchedPage,

@@ -28,7 +28,7 @@ export function SkeletonBlock({ width = '100%', height = 12 }: SkeletonBlockProp
 /** Pulses the blocks inside it, and reads as one loading indicator. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const opacity = useSharedValue(0.45);
+  const opacity = useSharedValue(0.65);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => opacity.set(withRepeat(withTiming(1, PULSE_TIMING), -1, true)), [opacity]);
 

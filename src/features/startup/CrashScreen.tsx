@@ -17,7 +17,7 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): React
     <ScrollView contentContainerStyle={styles.content}>
       {error instanceof NewerSchemaError ? (
         <EmptyState
-          illustration="shelf"
+          illustration="fullShelf"
           title="Update Endleaf"
           message="A newer version of Endleaf saved this notebook. It is safe, and will open once you update the app."
         />

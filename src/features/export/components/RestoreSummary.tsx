@@ -30,7 +30,7 @@ export function RestoreSummary({ result }: { result: RestoreResult }): ReactElem
       <Stack>
         <EmptyState
           isCompact={hasChanges(result)}
-          illustration="shelf"
+          illustration="fullShelf"
           title={title}
           message={message}
         />

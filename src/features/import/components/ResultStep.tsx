@@ -57,7 +57,7 @@ export function ResultStep({
           <Stack style={styles.header}>
             <EmptyState
               isCompact={errors.length > 0}
-              illustration="shelf"
+              illustration="fullShelf"
               title={title}
               message={message}
             />

@@ -60,7 +60,7 @@ export function DuplicateBooksScreen({ navigation }: ScreenProps<'DuplicateBooks
         ListEmptyComponent={
           <QueryFallback query={query}>
             <EmptyState
-              illustration="shelf"
+              illustration="fullShelf"
               title="No duplicates found"
               message="To merge any two books, select them in the Library."
             >
