@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatAuthors, formatBookTitle } from '@/domain/formatting';
 import type { BookSummary } from '@/domain/records';
+import { useLayout } from '@/themes/layout';
 
 import { BookCover, type CoverSubject } from './BookCover';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
@@ -13,11 +14,12 @@ interface BookRowProps extends Omit<ListRowProps, 'title' | 'icon' | 'leading'> 
 
 /** A ListRow with a small cover. The caption defaults to the authors. */
 export function BookRow({ book, ...rowProps }: BookRowProps): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <ListRow
       title={formatBookTitle(book)}
       caption={formatAuthors(book.authors)}
-      numberOfLines={2}
+      numberOfLines={isLargeText ? 4 : 2}
       leading={
         <View style={styles.cover}>
           <BookCover book={book} width={38} />

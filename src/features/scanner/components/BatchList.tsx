@@ -61,7 +61,6 @@ function ScannedBookRow({
         <BookRow
           book={book}
           caption={describeBook(book, isDuplicate)}
-          numberOfLines={1}
           trailing={isDuplicate ? undefined : null}
           onPress={() => navigation.push(book.title === '' ? 'BookForm' : 'BookDetail', { bookId })}
         />

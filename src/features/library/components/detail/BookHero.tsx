@@ -17,8 +17,9 @@ import {
   STATUS_NAMES,
 } from '@/domain/formatting';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useLayout } from '@/themes/layout';
+import { MAX_CONTENT_WIDTH, useLayout } from '@/themes/layout';
 import { SPACING } from '@/themes/tokens';
+import { FONTS } from '@/themes/typography';
 
 import { FinishDate } from './FinishDate';
 import { useBookActions } from '../../hooks/useBookActions';
@@ -27,7 +28,7 @@ import type { BookDetail } from '../../hooks/useBookDetail';
 const MAX_COVER_WIDTH = 140;
 const COVER_WIDTH_FRACTION = 0.35;
 const LONG_TITLE_LENGTH = 40;
-/** A title longer than this goes under the cover, where it has the full width. */
+/** On a phone, a title longer than this goes under the cover, where it has the full width. */
 const STACKED_TITLE_LENGTH = 90;
 
 export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
@@ -35,7 +36,8 @@ export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
   const { setFinishedAt, setRating, setStatus } = useBookActions(book);
   const statusSheet = useDisclosure();
   const title = formatBookTitle(book);
-  const isStacked = isLargeText || title.length > STACKED_TITLE_LENGTH;
+  const isPhoneWidth = contentWidth < MAX_CONTENT_WIDTH;
+  const isStacked = isLargeText || (isPhoneWidth && title.length > STACKED_TITLE_LENGTH);
   const edition = joinDetails([
     book.year !== null && formatYear(book.year),
     book.pages !== null && formatCount(book.pages, 'page'),
@@ -52,6 +54,7 @@ export function BookHero({ book }: Pick<BookDetail, 'book'>): ReactElement {
           role="heading"
           variant={book.title === '' || title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
           selectable
+          style={book.title === '' && styles.isbnTitle}
         >
           {title}
         </Text>
@@ -91,4 +94,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   details: { gap: 2 },
   detailsBesideCover: { flex: 1, justifyContent: 'flex-end' },
+  // The heading font has old-style numerals, whose zero looks like the letter o.
+  isbnTitle: { fontFamily: FONTS.semibold },
 });

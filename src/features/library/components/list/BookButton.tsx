@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.full,
     borderWidth: 1.5,
     borderColor: colors.onPrimary,
-    backgroundColor: applyOpacity(colors.onQuoteSurface, 0.25),
+    backgroundColor: applyOpacity(colors.onQuoteSurface, 0.5),
     boxShadow: `0 0 3px ${colors.scrim}`,
   },
   checkedMark: { backgroundColor: colors.primary },

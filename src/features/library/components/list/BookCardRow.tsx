@@ -24,7 +24,7 @@ export function BookCardRow({ books: [book], selection }: CollectionRowProps): R
             {formatBookTitle(book)}
           </Text>
           {book.authors.length > 0 && (
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
               {formatAuthors(book.authors)}
             </Text>
           )}
