@@ -14,7 +14,7 @@ async function openBackupScreen(app: AppDriver) {
 scene('export and back up', async ({ app, captureState }) => {
   await app.openPreview({ library: 'sample' });
   await app.pressTab('Settings');
-  await app.getControl('button', 'Back up and restore').scrollIntoViewIfNeeded();
+  await app.getControl('button', 'About').scrollIntoViewIfNeeded();
   await captureState('export-settings');
   await app.pressButton('Export CSV');
   await captureState('export-csv-sheet');

@@ -48,6 +48,8 @@ scene('unknown ISBN', async ({ app, captureState }) => {
   await captureState('book-form-not-found');
   await app.pressButton('Photograph the cover');
   await selectCameraSample(app, 'cover');
+  // A trial click waits until the shutter is enabled, without pressing it.
+  await app.getControl('button', 'Take photo').click({ trial: true });
   await captureState('cover-camera');
   await app.pressButton('Take photo');
   await app.getControl('radio', 'Use The Tidal Orchard as the title').click({ timeout: 120_000 });
