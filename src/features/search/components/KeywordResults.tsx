@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import type { SearchableType } from '@/database/searchRepository';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { SPACING } from '@/themes/tokens';
 
 import { GroupedResults } from './GroupedResults';
 import { useKeywordSearch } from '../hooks/useKeywordSearch';
@@ -38,10 +39,12 @@ export function KeywordResults({
     <GroupedResults
       query={query}
       groups={search.isError ? undefined : search.data}
-      header={<ThematicUnavailableNotice />}
+      header={<ThematicUnavailableNotice style={styles.notice} />}
       emptyState={<QueryFallback query={search}>{noMatchesState}</QueryFallback>}
       onOpenResult={onOpenResult}
       onOpenGroup={openGroup}
     />
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginVertical: SPACING.sm } });

@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   button: { flexDirection: 'row', gap: SPACING.md, padding: CARD_PADDING },
   footer: { marginHorizontal: CARD_PADDING },
-  text: { flex: 1 },
+  text: { flex: 1, justifyContent: 'center' },
 });

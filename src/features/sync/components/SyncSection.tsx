@@ -3,7 +3,7 @@ import CloudIcon from '@hugeicons/core-free-icons/CloudIcon';
 import CloudOffIcon from '@hugeicons/core-free-icons/CloudOffIcon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Switch } from '@/components/controls/Switch';
@@ -49,12 +49,11 @@ export function SyncSection(): ReactElement {
           }
         />
         {message && (
-          <View style={styles.notice}>
-            <Notice
-              message={message}
-              tone={STATUS_APPEARANCES[status].color === 'error' ? 'error' : 'info'}
-            />
-          </View>
+          <Notice
+            message={message}
+            tone={STATUS_APPEARANCES[status].color === 'error' ? 'error' : 'info'}
+            style={styles.notice}
+          />
         )}
         {status === 'offline' && <ListRow icon={Clock01Icon} title={pendingChanges} />}
         {state.enabled && status !== 'offline' && (
@@ -90,4 +89,7 @@ export function SyncSection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  // Aligns the icon and the text with those of a ListRow, whose icon is 4 dp wider.
+  notice: { gap: SPACING.lg + 2, paddingLeft: 2, paddingVertical: SPACING.md },
+});

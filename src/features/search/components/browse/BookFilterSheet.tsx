@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { BookRow } from '@/components/books/BookRow';
 import { Notice } from '@/components/feedback/Notice';
@@ -48,16 +49,18 @@ function BookChoices({ filter: { bookId, ...filter }, onSelect }: BookChoicesPro
           onPress={() => onSelect(undefined)}
         />
         {choices.slice(0, MAX_VISIBLE_BOOK_COUNT).map(({ book, passageCount }) => (
-          <BookRow
-            key={book.id}
-            book={book}
-            caption={joinDetails([
-              formatCount(passageCount, filter.type),
-              formatAuthors(book.authors),
-            ])}
-            isSelected={book.id === bookId}
-            onPress={() => onSelect(book.id)}
-          />
+          <Fragment key={book.id}>
+            <Divider bold />
+            <BookRow
+              book={book}
+              caption={joinDetails([
+                formatCount(passageCount, filter.type),
+                formatAuthors(book.authors),
+              ])}
+              isSelected={book.id === bookId}
+              onPress={() => onSelect(book.id)}
+            />
+          </Fragment>
         ))}
       </View>
       {choices.length > MAX_VISIBLE_BOOK_COUNT && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
@@ -13,18 +13,22 @@ const MESSAGES = {
   failed: 'Thematic search could not start on this phone.',
 };
 
+interface ThematicUnavailableNoticeProps {
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Explains why the Thematic toggle is disabled. It renders nothing while the model can run. */
-export function ThematicUnavailableNotice(): ReactElement | null {
+export function ThematicUnavailableNotice({
+  style,
+}: ThematicUnavailableNoticeProps): ReactElement | null {
   const { retryModel } = useThematicEngine();
   const availability = useThematicStatus('availability');
   const { isLargeText } = useLayout();
 
   if (availability === 'available') return null;
   return (
-    <Row gap="md" style={isLargeText && styles.column}>
-      <View style={!isLargeText && styles.message}>
-        <Notice message={MESSAGES[availability]} />
-      </View>
+    <Row gap="md" style={[isLargeText && styles.column, style]}>
+      <Notice message={MESSAGES[availability]} style={!isLargeText && styles.message} />
       {availability === 'failed' && (
         <Button
           variant="text"
