@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/Button';
 import { ListCard } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
+import { useLayout } from '@/themes/layout';
 
 interface DraftNoticeProps {
   title: string;
@@ -13,10 +14,11 @@ interface DraftNoticeProps {
 }
 
 export function DraftNotice({ title, actionLabel, onPress }: DraftNoticeProps): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <ListCard>
       <ListRow
-        icon={PencilEdit02Icon}
+        icon={isLargeText ? undefined : PencilEdit02Icon}
         title={title}
         trailing={
           <Button

@@ -9,6 +9,7 @@ import { ListCard } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services/useServices';
+import { useLayout } from '@/themes/layout';
 
 import { RequestFailure } from './RequestFailure';
 import type { RequestStatus } from '../hooks/useRecommendations';
@@ -23,6 +24,7 @@ interface RequestButtonProps {
 export function RequestButton({ status, ...buttonProps }: RequestButtonProps): ReactElement {
   const { recommendationClient } = useServices();
   const isOnline = useIsOnline();
+  const { isLargeText } = useLayout();
 
   if (recommendationClient === null) {
     return (
@@ -56,7 +58,7 @@ export function RequestButton({ status, ...buttonProps }: RequestButtonProps): R
   return (
     <Button
       label="Get recommendations"
-      icon={CompassIcon}
+      icon={isLargeText ? undefined : CompassIcon}
       isBusy={status === 'loading'}
       {...buttonProps}
     />

@@ -35,7 +35,7 @@ export function SuggestionCard({ book, addedBookId }: Suggestion): ReactElement 
         {addedBookId === null ? (
           <Button
             variant="text"
-            icon={BookmarkAdd02Icon}
+            icon={isLargeText ? undefined : BookmarkAdd02Icon}
             label="Add to want-to-read"
             accessibilityLabel={`Add to want-to-read: ${book.title}`}
             onPress={() => addSuggestion.run(book)}
@@ -43,7 +43,7 @@ export function SuggestionCard({ book, addedBookId }: Suggestion): ReactElement 
           />
         ) : (
           <Row>
-            <Icon source={CheckmarkCircle02Icon} size={20} color="success" />
+            <Icon source={CheckmarkCircle02Icon} size={20} color="success" isInline />
             <Text variant="captionStrong" color="success" style={styles.addedText}>
               Added
             </Text>

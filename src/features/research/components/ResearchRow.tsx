@@ -36,7 +36,7 @@ function ResearchButton({ name, link }: NamedLink): ReactElement {
       style={[styles.button, isDisabled && styles.disabledButton]}
     >
       <Text variant="caption">{name}</Text>
-      <Icon source={isDisabled ? UnavailableIcon : ArrowUpRight01Icon} size={16} />
+      <Icon source={isDisabled ? UnavailableIcon : ArrowUpRight01Icon} size={16} isInline />
     </Touchable>
   );
 }

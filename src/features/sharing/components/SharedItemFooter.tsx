@@ -24,7 +24,7 @@ function StoredStatus({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <Row style={styles.status}>
-      <Icon source={CheckmarkCircle02Icon} size={20} color="success" />
+      <Icon source={CheckmarkCircle02Icon} size={20} color="success" isInline />
       <Text variant="bodyMedium" color="success" maxScale={1.5} style={styles.message}>
         {message}
       </Text>

@@ -7,6 +7,7 @@ import { Card } from '@/components/layout/Card';
 import { Row, Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { joinDetails } from '@/domain/formatting';
+import { useLayout } from '@/themes/layout';
 
 import type { DeletedEntry } from '../deleted/deletedEntries';
 import { describeEntry } from '../deleted/describeEntry';
@@ -19,6 +20,7 @@ interface DeletedEntryCardProps {
 }
 
 export function DeletedEntryCard({ entry, numberOfLines }: DeletedEntryCardProps): ReactElement {
+  const { isLargeText } = useLayout();
   const { noun, reason, text, details } = describeEntry(entry);
   const captionColor = entry.record.type === 'quote' ? 'onQuoteSurfaceVariant' : 'onSurfaceVariant';
   const captions = (
@@ -38,7 +40,9 @@ export function DeletedEntryCard({ entry, numberOfLines }: DeletedEntryCardProps
     return (
       <Card>
         <Row gap="lg">
-          <BookCover book={{ ...entry.record, coverPath: entry.coverPath }} width={COVER_WIDTH} />
+          {!isLargeText && (
+            <BookCover book={{ ...entry.record, coverPath: entry.coverPath }} width={COVER_WIDTH} />
+          )}
           <Stack gap="xs" style={styles.bookText}>
             <Text variant="bodyStrong" numberOfLines={numberOfLines}>
               {text}

@@ -37,7 +37,7 @@ export function SyncBadge({ status, label }: { status: SyncStatus; label: string
   const { icon, color } = STATUS_APPEARANCES[status];
   return (
     <Row gap="xs">
-      <Icon source={icon} size={16} color={color} />
+      <Icon source={icon} size={16} color={color} isInline />
       <Text variant="captionStrong" color={color} maxScale={1.5}>
         {label}
       </Text>

@@ -95,6 +95,6 @@ export function RecentlyDeletedScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { flexWrap: 'wrap', rowGap: 0, marginBottom: SPACING.xs },
-  explanation: { flexGrow: 1, flexShrink: 1 },
+  listHeader: { marginBottom: SPACING.xs },
+  explanation: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -31,7 +31,8 @@ interface SelectedBookChipProps {
 
 function SelectedBookChip({ bookId, onPress }: SelectedBookChipProps): ReactElement {
   const { data: book } = useBookSummary(bookId);
-  const maxWidth = useLayout().contentWidth * MAX_BOOK_CHIP_WIDTH_FRACTION;
+  const { contentWidth, isLargeText } = useLayout();
+  const maxWidth = isLargeText ? contentWidth : contentWidth * MAX_BOOK_CHIP_WIDTH_FRACTION;
   const title = book ? formatBookTitle(book) : 'One book';
   return (
     <View hitSlop={SPACING.sm} style={{ maxWidth }}>

@@ -31,7 +31,7 @@ export function RelatedPassagesExpander({ quote }: { quote: Quote }): ReactEleme
         <Text variant="captionStrong" color="accent">
           {LABEL}
         </Text>
-        <Icon source={isOpen ? ArrowUp01Icon : ArrowDown01Icon} size={18} color="accent" />
+        <Icon source={isOpen ? ArrowUp01Icon : ArrowDown01Icon} size={18} color="accent" isInline />
       </Touchable>
       {isOpen && <RelatedPassages annotation={quote} variant="inline" />}
     </View>
