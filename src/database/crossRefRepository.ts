@@ -29,13 +29,15 @@ export async function listLinkedBooks(reader: SqlReader, bookId: string): Promis
   });
 }
 
-/** Links two books. When they are linked already, `comment` is appended to that link's comment. */
+/** Links two books. When they are linked already, a new `comment` is appended to the link's own. */
 export async function linkBooks(
   transaction: Transaction,
   fields: Pick<CrossRef, 'fromBookId' | 'toBookId' | 'comment'>,
 ): Promise<void> {
   const linkedBooks = await listLinkedBooks(transaction, fields.fromBookId);
   const existing = linkedBooks.find(({ book }) => book.id === fields.toBookId)?.crossRef;
+  if (existing && (existing.comment ?? '').includes(fields.comment ?? '')) return;
+
   const crossRef = existing
     ? {
         ...existing,
