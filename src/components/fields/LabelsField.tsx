@@ -8,7 +8,7 @@ import { ChipsField } from './ChipsField';
 
 const FIELD_TEXT = {
   tag: { label: 'Tags', placeholder: 'Add a tag' },
-  theme: { label: 'Themes', placeholder: 'Add a theme, such as exile' },
+  theme: { label: 'Themes', placeholder: 'Add a theme' },
 };
 
 interface LabelsFieldProps {
