@@ -1,7 +1,7 @@
 import { findProviderBook, type ProviderName } from './fakeProviderCatalog';
 import { seedBookIndex } from './seedBookIndex';
 
-export const FAKE_PROVIDER_ORIGIN = 'https://provider.example';
+const FAKE_PROVIDER_ORIGIN = 'https://provider.example';
 
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
 

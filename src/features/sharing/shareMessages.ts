@@ -18,7 +18,7 @@ export function formatQuoteWithCitation(
   return `${formatQuoteText(text)}\n— ${parts.filter(Boolean).join(', ')}`;
 }
 
-export function formatTitleWithAuthors(book: CitedBook): string {
+function formatTitleWithAuthors(book: CitedBook): string {
   const title = formatBookTitle(book);
   return book.authors.length === 0 ? title : `${title} by ${formatList(book.authors)}`;
 }

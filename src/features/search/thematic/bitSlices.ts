@@ -9,7 +9,7 @@ export interface SumTerm {
   isInverted: boolean;
 }
 
-export const BITS_PER_WORD = 32;
+const BITS_PER_WORD = 32;
 
 export function createBitmap(rowCount: number): Bitmap {
   return new Int32Array(Math.ceil(rowCount / BITS_PER_WORD));
