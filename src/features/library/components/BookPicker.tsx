@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Divider } from 'react-native-paper';
 
 import { BookRow } from '@/components/books/BookRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { SearchField } from '@/components/fields/SearchField';
 import { ListCard } from '@/components/layout/Card';
+import { RowDivider } from '@/components/layout/RowDivider';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { Section } from '@/components/layout/Section';
@@ -14,10 +14,6 @@ import { listPickableBooks } from '@/database/bookPickerRepository';
 import { formatAuthors, joinDetails, STATUS_NAMES } from '@/domain/formatting';
 import type { BookSummary } from '@/domain/records';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-
-function RowDivider(): ReactElement {
-  return <Divider bold />;
-}
 
 interface BookPickerProps {
   title: string;

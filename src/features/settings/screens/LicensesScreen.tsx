@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Divider } from 'react-native-paper';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/fields/SearchField';
 import { ListRow } from '@/components/layout/ListRow';
+import { RowDivider } from '@/components/layout/RowDivider';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { joinDetails } from '@/domain/formatting';
@@ -11,10 +11,6 @@ import { filterByName } from '@/domain/text';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { getPackageId, loadLicenseIndex } from '../licenseIndex';
-
-function RowDivider(): ReactElement {
-  return <Divider bold />;
-}
 
 export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactElement {
   const [query, setQuery] = useState('');
