@@ -1,3 +1,4 @@
+import { createMergeResolver } from '@/domain/bookMerge';
 import type { Annotation, AnnotationType, Book, CrossRef, RecordType } from '@/domain/records';
 import type { SqlReader } from '@/services/SqlDatabase';
 
@@ -118,6 +119,11 @@ export function listUndoneBooksInUse(reader: SqlReader): Promise<Book[]> {
     `WHERE deleted = 1 AND purged = 0 AND deletionReason = 'importUndo'
        AND (${hasLiveRow('notes')} OR ${hasLiveRow('quotes')})`,
   );
+}
+
+/** Resolves to the id of the book that `bookId` was merged into, or else to `bookId`. */
+export async function resolveMergedBookId(reader: SqlReader, bookId: string): Promise<string> {
+  return createMergeResolver(await listMergedBooks(reader))(bookId);
 }
 
 /** Unlike a BookSummary, this is available for a deleted book. */

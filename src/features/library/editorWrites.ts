@@ -1,10 +1,9 @@
 // Sync can change a record while its editor is open. Every editor saves through these functions.
 import { restoreBooks } from '@/database/bookDeletion';
 import type { Transaction } from '@/database/Database';
-import { listMergedBooks } from '@/database/deletedRecordRepository';
+import { resolveMergedBookId } from '@/database/deletedRecordRepository';
 import { getRecord } from '@/database/readRecords';
 import { createRecordKeys, saveRecords } from '@/database/writeRecords';
-import { createMergeResolver } from '@/domain/bookMerge';
 import { createBookContent, markRestored } from '@/domain/recordContent';
 import type { BookSummary, LibraryRecord } from '@/domain/records';
 import { createConflictCopy, hasDisplacedText } from '@/features/sync/engine/conflicts';
@@ -17,8 +16,8 @@ export async function ensureLiveBook(
   transaction: Transaction,
   openedBook: BookSummary,
 ): Promise<string> {
-  const resolveBookId = createMergeResolver(await listMergedBooks(transaction));
-  const book = await getRecord(transaction, 'book', resolveBookId(openedBook.id));
+  const bookId = await resolveMergedBookId(transaction, openedBook.id);
+  const book = await getRecord(transaction, 'book', bookId);
   if (book && !book.purged) {
     await restoreBooks(transaction, [book.id]);
     return book.id;

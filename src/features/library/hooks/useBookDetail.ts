@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { countBookAnnotations, listBookAnnotations } from '@/database/annotationRepository';
 import { getBookSummary } from '@/database/bookRepository';
 import { listLinkedBooks, type LinkedBook } from '@/database/crossRefRepository';
-import { listMergedBooks } from '@/database/deletedRecordRepository';
+import { resolveMergedBookId } from '@/database/deletedRecordRepository';
 import { getRecord } from '@/database/readRecords';
-import { createMergeResolver } from '@/domain/bookMerge';
 import type { Annotation, Book, BookSummary } from '@/domain/records';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
@@ -23,7 +22,7 @@ export interface BookDetail {
 
 async function readBookDetail(reader: SqlReader, requestedId: string): Promise<BookDetail | null> {
   // The screen of a book that was merged away shows the book that it became.
-  const bookId = createMergeResolver(await listMergedBooks(reader))(requestedId);
+  const bookId = await resolveMergedBookId(reader, requestedId);
   const book = await getRecord(reader, 'book', bookId);
   const summary = await getBookSummary(reader, bookId);
   if (!book || !summary) return null;

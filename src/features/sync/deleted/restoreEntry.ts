@@ -6,12 +6,12 @@ import { linkBooks } from '@/database/crossRefRepository';
 import type { Transaction } from '@/database/Database';
 import {
   listDeletedWithBooks,
-  listMergedBooks,
+  resolveMergedBookId,
   type RecordKey,
 } from '@/database/deletedRecordRepository';
 import { getRecord } from '@/database/readRecords';
 import { createRecordKeys, saveRecords } from '@/database/writeRecords';
-import { createMergeResolver, mergeBookFields } from '@/domain/bookMerge';
+import { mergeBookFields } from '@/domain/bookMerge';
 import { computeContentHash } from '@/domain/contentHash';
 import { createBookContent, createNoteContent, markRestored } from '@/domain/recordContent';
 import type { Book, CrossRef } from '@/domain/records';
@@ -40,7 +40,7 @@ async function restoreBookWithContents(transaction: Transaction, bookId: string)
  * itself, the one that it was merged into or, when it is purged or missing, a recovery book.
  */
 async function restoreOwnerBook(transaction: Transaction, bookId: string): Promise<string> {
-  const survivorId = createMergeResolver(await listMergedBooks(transaction))(bookId);
+  const survivorId = await resolveMergedBookId(transaction, bookId);
   const book = await getRecord(transaction, 'book', survivorId);
   if (book && !book.purged) {
     if (book.deleted) await restoreBookWithContents(transaction, survivorId);
