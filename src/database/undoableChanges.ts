@@ -1,7 +1,7 @@
 import { isSameValue } from '@/domain/changedFields';
-import { groupByKey, splitIntoChunks } from '@/domain/collections';
+import { groupByKey } from '@/domain/collections';
+import { processBatches } from '@/domain/longTask';
 import type { RecordContent } from '@/domain/records';
-import { yieldToEventLoop } from '@/domain/scheduling';
 import type { WriteOrigin } from '@/domain/versions';
 
 import type { Transaction } from './Database';
@@ -34,10 +34,9 @@ async function saveInBatches(
 ): Promise<void> {
   for (const [origin, changesOfOrigin] of groupByKey(changes, (change) => change.origin)) {
     for (const [type, changesOfType] of groupByKey(changesOfOrigin, ({ after }) => after.type)) {
-      for (const batch of splitIntoChunks(changesOfType, BATCH_SIZE)) {
-        await saveRecords(transaction, await getContents(batch, type), origin);
-        await yieldToEventLoop();
-      }
+      const saveBatch = async (batch: RecordChange[]): Promise<void> =>
+        saveRecords(transaction, await getContents(batch, type), origin);
+      await processBatches(changesOfType, {}, saveBatch, BATCH_SIZE);
     }
   }
 }
